@@ -1,0 +1,14 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import TabBar from '@/components/shell/TabBar';
+
+export default function TabsLayout(): ReactNode {
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+      <Tabs.Screen name="index" options={{ title: 'Messages' }} />
+      <Tabs.Screen name="square" options={{ title: 'Square' }} />
+      <Tabs.Screen name="services" options={{ title: 'Services' }} />
+      <Tabs.Screen name="me" options={{ title: 'Me' }} />
+    </Tabs>
+  );
+}

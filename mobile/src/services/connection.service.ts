@@ -1,0 +1,15 @@
+import NetInfo from '@react-native-community/netinfo';
+import { SERVER_URL } from '@/lib/server-url';
+
+export function watchOnline(listener: (online: boolean) => void): void {
+  // By default NetInfo polls an address of Google's.
+  NetInfo.configure({
+    reachabilityUrl: `${SERVER_URL}/api/health`,
+    reachabilityMethod: 'GET',
+    reachabilityTest: async response => response.ok,
+    useNativeReachability: false,
+  });
+  NetInfo.addEventListener(state =>
+    listener(state.isConnected !== false && state.isInternetReachable !== false)
+  );
+}

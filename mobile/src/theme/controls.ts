@@ -1,0 +1,19 @@
+import type { TextStyle, ViewStyle } from 'react-native';
+import { colors } from './colors';
+import { radius, sizes, space } from './spacing';
+
+/** The outline that every form control shares. */
+export const fieldBox = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  minHeight: sizes.field,
+  borderRadius: radius.control,
+  borderWidth: sizes.outline,
+  borderColor: colors.lineStrong,
+  backgroundColor: colors.card,
+  paddingHorizontal: space.lg,
+  gap: space.sm,
+} satisfies ViewStyle;
+
+/** For a text input whose box shows the focus, in place of the browser's ring. */
+export const noFocusRing = { outlineStyle: 'solid', outlineWidth: 0 } satisfies TextStyle;

@@ -1,0 +1,6 @@
+export * from './colors';
+export * from './controls';
+export * from './shadows';
+export * from './shapes';
+export * from './spacing';
+export * from './typography';
