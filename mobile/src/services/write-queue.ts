@@ -71,7 +71,8 @@ export class WriteQueue {
   }
 
   async retry(write: QueuedWrite): Promise<void> {
-    await this.parts.save({ ...write, failure: undefined, queuedAt: Date.now() });
+    if (write.failure)
+      await this.parts.save({ ...write, failure: undefined, queuedAt: Date.now() });
     await this.flush();
   }
 

@@ -1,12 +1,13 @@
 // The cache of everything that is read over REST outside the messaging engine.
 import type { Page, Route, RouteReply } from '@campus/contract/http';
+import { messageRoutes } from '@campus/contract/messages';
 import { SECOND } from '@campus/contract/time';
 import { create } from 'zustand';
 import { ApiError } from '@/lib/api-error';
 import { http } from '@/services/api';
 import { readReply, send, type Endpoint, type RequestParts } from '@/services/create-call';
 import { readSavedReplies, saveReplies } from '@/services/saved-replies.service';
-import { onSession } from './session.store';
+import { onSession, useSession } from './session.store';
 
 export interface QueryEntry {
   /** One reply, or one for each page that has been loaded. */
@@ -97,7 +98,10 @@ function trim(): [string, unknown][] {
     .sort(([, a], [, b]) => b.usedAt - a.usedAt)
     .filter(([key], rank) => rank < MAX_ENTRIES || watched.has(key));
   if (entries.length >= MAX_ENTRIES) useQueries.setState(Object.fromEntries(entries), true);
-  return entries.flatMap(([key, { replies }]) => (replies ? [[key, replies[0]]] : []));
+  return entries.flatMap(([key, { replies }]) =>
+    // On disk, a message's text would outlive its deletion in the conversation.
+    replies && !isOf(messageRoutes.mine, key) ? [[key, replies[0]]] : []
+  );
 }
 
 let stopSaving: (() => void) | undefined;
@@ -129,11 +133,14 @@ onSession({
     }
     useQueries.setState(entries);
   },
-  end({ reason }) {
+  end() {
     stopSaving?.();
     stopSaving = undefined;
-    if (reason === 'renewed') return;
-    loads.clear();
-    useQueries.setState({}, true);
   },
+});
+
+useSession.subscribe(({ account }, before) => {
+  if (account?.id === before.account?.id) return;
+  loads.clear();
+  useQueries.setState({}, true);
 });

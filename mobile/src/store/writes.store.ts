@@ -1,4 +1,5 @@
 // Every write but a message goes through `write`. Credentials and roster imports use `call`.
+import { accountRoutes } from '@campus/contract/accounts';
 import type { Route, RouteInput, RouteReply } from '@campus/contract/http';
 import { create } from 'zustand';
 import { newId } from '@/lib/ids';
@@ -11,7 +12,7 @@ import { WriteQueue, type QueuedWrite, type WriteResult } from '@/services/write
 import { onResume } from './connection.store';
 import { toast } from './feedback.store';
 import { invalidate } from './query.store';
-import { onSession } from './session.store';
+import { onSession, refreshAccount } from './session.store';
 
 export interface WriteOptions {
   /** What it is, such as "Comment". */
@@ -28,9 +29,15 @@ export const useWrites = create<{ writes: QueuedWrite[] }>(() => ({ writes: [] }
 
 let queue: WriteQueue | undefined;
 
-function settle({ images, refresh }: QueuedWrite): void {
-  for (const uri of Object.keys(images)) void discardImage({ uri });
+function reloadAfter({ refresh }: QueuedWrite): void {
   invalidate(...refresh.map(path => ({ path })));
+  // The account lives in the session, outside the query cache.
+  if (refresh.includes(accountRoutes.me.path)) void refreshAccount();
+}
+
+function settle(queued: QueuedWrite): void {
+  for (const uri of Object.keys(queued.images)) void discardImage({ uri });
+  reloadAfter(queued);
 }
 
 function openQueue(accountId: string): WriteQueue {
@@ -43,9 +50,9 @@ function openQueue(accountId: string): WriteQueue {
     remove: queued => removeStored(prefix + queued.id),
     onChange: writes => useWrites.setState({ writes }),
     onSent: settle,
-    onFailed: ({ label, refresh }) => {
-      toast(`Not saved: ${label}`, 'error');
-      invalidate(...refresh.map(path => ({ path })));
+    onFailed: failed => {
+      toast(`Not saved: ${failed.label}`, 'error');
+      reloadAfter(failed);
     },
   });
 }

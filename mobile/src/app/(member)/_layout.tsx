@@ -1,14 +1,17 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import MessagingHost from '@/components/inbox/MessagingHost';
-import Guard from '@/components/shell/Guard';
 import { stackOptions } from '@/components/shell/stack-options';
+import { useFollowHeldLink } from '@/hooks/useLinkAfterSignIn';
 
 export default function MemberLayout(): ReactNode {
+  useFollowHeldLink();
   return (
-    <Guard only="member">
+    <>
       <MessagingHost />
-      <Stack screenOptions={stackOptions} />
-    </Guard>
+      <Stack screenOptions={stackOptions}>
+        <Stack.Screen name="(tabs)" />
+      </Stack>
+    </>
   );
 }
