@@ -146,7 +146,7 @@ export interface MessagingState {
 
 export interface Composition {
   text: string;
-  /** A picked and compressed image on this device. */
+  /** An image from `pickImages`. Once it is queued, the outbox removes the file when done. */
   imageUri?: string;
   tracked?: boolean;
   /** Pins it for everyone: for seven days, or until the time given. */
