@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import AppFrame from '@/components/shell/AppFrame';
 import { stackOptions } from '@/components/shell/stack-options';
 import { useHoldLink } from '@/hooks/useLinkAfterSignIn';
+import { prefetchScreens } from '@/services/screen-code.service';
 import { restoreSession, useSession } from '@/store/session.store';
 
 export { default as ErrorBoundary } from '@/components/shell/CrashScreen';
@@ -11,6 +12,7 @@ export default function RootLayout(): ReactNode {
   const { ready, account } = useSession();
   const verified = account?.status === 'verified';
   useEffect(() => void restoreSession(), []);
+  useEffect(prefetchScreens, []);
   useHoldLink();
 
   return (

@@ -3,17 +3,18 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import FeedbackHost from '@/components/ui/FeedbackHost';
 import { colors, shadows, sizes } from '@/theme';
+import GestureRoot from './GestureRoot';
 
 /** Holds every screen: a centred column in a wide window, with toasts and questions above it. */
 export default function AppFrame({ children }: { children: ReactNode }): ReactNode {
   return (
-    <View style={styles.window}>
+    <GestureRoot style={styles.window}>
       <StatusBar style="dark" />
       <View style={styles.column}>
         {children}
         <FeedbackHost />
       </View>
-    </View>
+    </GestureRoot>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
 import EmptyState from '@/components/ui/EmptyState';
+import { recoverFromCrash } from '@/services/screen-code.service';
 
 export default function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   return (
@@ -9,7 +10,7 @@ export default function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
       icon="alert-circle"
       title="Something went wrong"
       message="Your drafts and unsent messages are safe."
-      action={{ label: 'Try again', onPress: retry }}
+      action={{ label: 'Try again', onPress: () => recoverFromCrash(retry) }}
     />
   );
 }

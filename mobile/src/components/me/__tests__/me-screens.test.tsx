@@ -95,6 +95,7 @@ describe('My messages', () => {
     conversationId: 'algorithms',
     conversationTitle: 'Algorithms',
     seq: 1,
+    revision: 1,
     kind: 'chat',
     senderId: member.id,
     senderName: 'Mei Lin',
