@@ -13,7 +13,6 @@ export interface QueryEntry {
   /** One reply, or one for each page that has been loaded. */
   replies?: unknown[];
   error?: ApiError;
-  fetching?: boolean;
   usedAt: number;
 }
 
@@ -45,7 +44,6 @@ export async function load(route: Route, input: RequestParts = {}, more = false)
   if (more && (loads.has(key) || !nextCursorOf(held))) return;
   const thisLoad = Symbol();
   loads.set(key, thisLoad);
-  update(key, { fetching: true });
 
   const replies = more ? [...held] : [];
   let outcome: Partial<QueryEntry> = { replies, error: undefined };
@@ -63,7 +61,7 @@ export async function load(route: Route, input: RequestParts = {}, more = false)
   }
   if (loads.get(key) !== thisLoad) return;
   loads.delete(key);
-  update(key, { ...outcome, fetching: false });
+  update(key, outcome);
 }
 
 /** Marks a query as on screen, so that `invalidate` reloads it. Returns how to stop. */
@@ -85,9 +83,9 @@ export function patchQuery<R extends Route>(
 ): void {
   for (const [key, { replies }] of Object.entries(useQueries.getState())) {
     if (!replies || !isOf(route, key)) continue;
-    // A reply that is already on its way would undo the change.
-    loads.delete(key);
-    update(key, { replies: (replies as RouteReply<R>[]).map(change), fetching: false });
+    update(key, { replies: (replies as RouteReply<R>[]).map(change) });
+    // A reply that is already on its way could undo the change, so it is asked for again.
+    if (loads.delete(key)) watchers.forEach(watcher => watcher.key === key && watcher.reload());
   }
 }
 

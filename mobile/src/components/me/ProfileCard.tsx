@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   card: { alignItems: 'center', padding: space.xxl, borderRadius: radius.dialog },
   camera: {
     position: 'absolute',
-    right: -space.sm,
+    right: -space.lg,
     bottom: -space.xs,
     padding: space.xxs,
     borderRadius: radius.pill,

@@ -37,7 +37,6 @@ export default function Button({
   const look = rest.disabled ? DISABLED : VARIANTS[variant];
   return (
     <Touchable
-      aria-label={label}
       aria-busy={loading}
       onPress={loading ? undefined : onPress}
       style={[
