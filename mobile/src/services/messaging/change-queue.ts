@@ -4,7 +4,13 @@ import { SECOND } from '@campus/contract/time';
 import { refusalText, requestChange } from './change-requests';
 import { isFinal, retryDelay } from './failure';
 import type { Link } from './link';
-import { pendingChange, subjectOf, type Change, type PendingChange } from './pending-change';
+import {
+  isCoveredBy,
+  pendingChange,
+  subjectOf,
+  type Change,
+  type PendingChange,
+} from './pending-change';
 import { StoredQueue } from './storage/stored-queue';
 import { Alarm } from './timers';
 
@@ -34,6 +40,7 @@ export class ChangeQueue {
     const earlier = this.all().find(
       pending => pending.conversationId === conversationId && subjectOf(pending.change) === subject
     );
+    if (earlier && isCoveredBy(change, earlier.change)) return;
     // A later change may rest on my having read this far, so a position keeps its place.
     const order =
       earlier && change.type === 'position' ? earlier.order : this.queue.nextOrder(clock.now());

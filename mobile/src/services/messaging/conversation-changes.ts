@@ -78,12 +78,13 @@ export function withSeen(conversation: Conversation, messageId: string, seq: num
   );
 }
 
-export function withPosition(before: Conversation, readSeq: number): Conversation {
+export function withPosition(before: Conversation, seq: number): Conversation {
+  const readSeq = Math.min(seq, before.lastSeq);
   if (readSeq <= before.readSeq) return before;
   const moved = { ...before, readSeq };
   return {
     ...moved,
-    uncounted: before.uncounted.filter(seq => seq > readSeq),
+    uncounted: before.uncounted.filter(later => later > readSeq),
     highlights: before.highlights.map(highlight =>
       !highlight.seen && isKnownSeen(moved, highlight.message)
         ? { ...highlight, seen: true }

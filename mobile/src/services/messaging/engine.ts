@@ -144,8 +144,8 @@ export class Engine implements MessagingSession {
     this.running = true;
     this.publisher.start();
     this.connection.open();
-    // Connecting syncs too, but with nothing to show the list should not wait for the socket.
-    if (this.load !== 'ready') this.sync.start();
+    // Connecting syncs too, but the list should not wait for a socket that a proxy may block.
+    this.sync.start();
   }
 
   private catchUp(): void {

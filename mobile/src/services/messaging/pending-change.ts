@@ -46,6 +46,11 @@ export type PendingChange = z.infer<typeof pendingChange>;
 export const subjectOf = (change: Change): string =>
   'messageId' in change ? `${change.type} ${change.messageId}` : change.type;
 
+/** Reading only moves forward, so an earlier change on the same subject may already say it all. */
+export const isCoveredBy = (change: Change, earlier: Change): boolean =>
+  change.type === 'seen' ||
+  (change.type === 'position' && earlier.type === 'position' && change.seq <= earlier.seq);
+
 function applyChange(
   { conversation, messages }: CachedConversation,
   change: Change,

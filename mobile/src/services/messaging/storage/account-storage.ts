@@ -9,7 +9,11 @@ const VERSION = 1;
 const LIFETIMES = { outbox: 'kept', draft: 'kept', change: 'cache', cache: 'cache' } as const;
 export type Area = keyof typeof LIFETIMES;
 
-function parsed<Value>(schema: z.ZodType<Value>, text: string | null): Value | undefined {
+/** Undefined when it is absent or unreadable. */
+export function parseStored<Value>(
+  schema: z.ZodType<Value>,
+  text: string | null
+): Value | undefined {
   try {
     return text === null ? undefined : schema.parse(JSON.parse(text));
   } catch {
@@ -32,9 +36,13 @@ export class AccountStorage {
     return this.inTurn(() => this.listIds(area));
   }
 
-  /** Undefined when it is absent or unreadable. */
-  read<Value>(area: Area, id: string, schema: z.ZodType<Value>): Promise<Value | undefined> {
-    return this.inTurn(async () => parsed(schema, await this.storage.getItem(this.key(area, id))));
+  /** Reads wait for earlier writes, and not for one another. */
+  readText(area: Area, id: string): Promise<string | null> {
+    return this.tail.then(() => this.storage.getItem(this.key(area, id)));
+  }
+
+  async read<Value>(area: Area, id: string, schema: z.ZodType<Value>): Promise<Value | undefined> {
+    return parseStored(schema, await this.readText(area, id));
   }
 
   /** When the device is full, the cache gives way to anything else. */

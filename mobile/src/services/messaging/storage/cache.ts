@@ -9,7 +9,7 @@ import { SECOND } from '@campus/contract/time';
 import type { Clock } from '../ports';
 import type { CachedConversation, Replica } from '../replica';
 import { Alarm } from '../timers';
-import type { AccountStorage } from './account-storage';
+import { parseStored, type AccountStorage } from './account-storage';
 
 /** In characters. Android gives the whole app 6 MB, and a character can take three bytes. */
 const TOTAL_BUDGET = 1_500_000;
@@ -64,11 +64,14 @@ export class Cache {
   /** Resolves with whether there was anything to restore. */
   async restore(): Promise<boolean> {
     const index = await this.storage.read('cache', INDEX, storedIndex);
+    const ids = (await this.storage.ids('cache')).filter(id => id !== INDEX);
+    const texts = await Promise.all(
+      ids.map(id => this.storage.readText('cache', id).catch(() => null))
+    );
     this.sliceStart = this.clock.now();
-    for (const id of await this.storage.ids('cache')) {
-      if (id === INDEX) continue;
+    for (const [place, id] of ids.entries()) {
       const listed = !index || id in index.revisions;
-      const stored = listed && (await this.storage.read('cache', id, storedConversation));
+      const stored = listed && parseStored(storedConversation, texts[place] ?? null);
       if (stored) this.replica.put(stored.conversation, stored.messages);
       else await this.storage.remove('cache', id);
       this.unsaved.delete(id);

@@ -4,7 +4,7 @@ import { messageAt, type SeqRange } from '../message-list';
 
 /** Fetches the part of a range that is not cached. Resolves with whether all of it now is. */
 export async function fetchRange(
-  { replica, sync, ports }: Engine,
+  { replica, sync, ports, publisher }: Engine,
   conversationId: string,
   { from, to }: SeqRange
 ): Promise<boolean> {
@@ -18,7 +18,10 @@ export async function fetchRange(
   };
   const wanted = missing();
   const [first, last] = [wanted[0], wanted.at(-1)];
-  if (first === undefined || last === undefined) return true;
+  if (first === undefined || last === undefined) {
+    publisher.publish();
+    return true;
+  }
 
   const { generation } = replica;
   try {
@@ -27,6 +30,7 @@ export async function fetchRange(
       query: { after: first - 1, limit: last - first + 1 },
     });
     if (generation === replica.generation) replica.addMessages(conversationId, page.messages);
+    publisher.publish();
     if (page.lastSeq < last) sync.soon();
   } catch {
     return false;

@@ -1,24 +1,25 @@
 // One open conversation: where it opens, its pages, and what is read while it is on screen.
-import { countAfterPosition, HISTORY_PAGE_SIZE } from '@campus/contract/conversations';
+import { HISTORY_PAGE_SIZE } from '@campus/contract/conversations';
 import type { Engine } from '../engine';
 import { INITIAL_TIMELINE } from '../initial-state';
-import { messageAt, type SeqRange } from '../message-list';
+import type { SeqRange } from '../message-list';
 import type { Cancel } from '../ports';
 import type { Thread, Timeline, TimelineAnchor, TimelineState } from '../types';
-import { firstUnreadSeq } from '../views/unread';
+import {
+  canStandAt,
+  dividerOf,
+  fetchAround,
+  isShelfTarget,
+  isSurrounded,
+  LATEST,
+  seqOf,
+} from './anchor';
 import { countArrivals, entriesOf } from './entries';
 import { fetchRange } from './history';
 import { Reading } from './reading';
 import { MessageWindow, pageAround } from './window';
 
-const LATEST: TimelineAnchor = { kind: 'latest' };
-
-function dividerOf({ conversation }: Thread): TimelineState['divider'] {
-  const seq = firstUnreadSeq(conversation);
-  if (seq === null) return null;
-  const tracked = conversation.highlights.filter(it => it.awaited && it.message.seq >= seq);
-  return { seq, count: countAfterPosition(conversation) + tracked.length };
-}
+const NOT_CACHED = 'That message is not on this device. Try again when you are online.';
 
 export class ConversationTimeline implements Timeline {
   private state = INITIAL_TIMELINE;
@@ -115,55 +116,55 @@ export class ConversationTimeline implements Timeline {
   }
 
   private open(thread: Thread): void {
-    const reopening = this.generation !== null;
+    // After a full refresh it opens again: where it was reading history, or else as it first did.
+    const { visible } = this.reading;
+    const inHistory = visible.length > 0 && !visible.includes(this.metSeq);
+    const seq = inHistory ? visible[0] : this.openAt;
     this.generation = this.engine.replica.generation;
     this.metSeq = thread.conversation.lastSeq;
     const divider = dividerOf(thread);
-    const seq = reopening ? this.reading.visible.find(Boolean) : this.openAt;
     this.state = { ...INITIAL_TIMELINE, divider };
-    if (seq && !(reopening && this.reading.visible.includes(this.metSeq))) void this.jumpTo(seq);
-    else void this.move(divider && !reopening ? { kind: 'unread', seq: divider.seq } : LATEST);
+    if (seq) void this.jumpTo(seq);
+    else void this.move(divider ? { kind: 'unread', seq: divider.seq } : LATEST);
   }
 
   private async move(anchor: TimelineAnchor): Promise<void> {
     const move = ++this.moves;
-    const lastSeq = this.thread?.conversation.lastSeq ?? 0;
-    const seq = Math.max(1, anchor.kind === 'latest' ? lastSeq : Math.min(anchor.seq, lastSeq));
-    const isCached = (): boolean => messageAt(this.thread?.messages ?? [], seq) !== undefined;
+    const { thread, engine } = this;
     this.wanted = anchor;
-    const release = this.engine.replica.hold(this.conversationId, () => pageAround(seq));
-
-    // Its neighbours come first where they can, so that the list does not grow around it.
-    const offline = ['offline', 'reconnecting'].includes(this.engine.publisher.state.connection);
-    const surrounded = [seq - 1, seq, seq + 1].every(
-      near => near < 1 || near > lastSeq || messageAt(this.thread?.messages ?? [], near)
-    );
-    if (!surrounded && !offline && anchor.kind !== 'latest') {
-      this.update({ status: 'loading' });
-      await this.fetch(pageAround(seq));
+    if (!thread) return;
+    const offline = ['offline', 'reconnecting'].includes(engine.publisher.state.connection);
+    if (anchor.kind === 'latest' || offline || isSurrounded(anchor.seq, thread)) {
+      return this.arrive(anchor);
     }
-    if (move === this.moves) {
-      if (isCached() || lastSeq === 0) this.show(anchor, seq);
-      else if (anchor.kind === 'unread') this.show(LATEST, lastSeq);
-      else this.update({ status: 'failed' });
-    }
+    const release = engine.replica.hold(this.conversationId, () => pageAround(anchor.seq));
+    this.update({ status: 'loading' });
+    await fetchAround(engine, thread, anchor.seq);
+    if (move === this.moves) this.arrive(anchor);
     release();
   }
 
-  private show(anchor: TimelineAnchor, seq: number): void {
+  private arrive(anchor: TimelineAnchor): void {
     const { thread } = this;
     if (!thread) return;
-    const { lastSeq, highlights } = thread.conversation;
-    const fromShelf =
-      anchor.kind === 'message' &&
-      (highlights.some(({ message }) => message.seq === seq) ||
-        messageAt(thread.messages, seq)?.tracked);
+    if (!canStandAt(anchor, thread)) {
+      if (anchor.kind === 'unread') return this.arrive(LATEST);
+      if (this.state.entries.length === 0) return this.update({ status: 'failed' });
+      this.engine.ports.listener.onRefusal(NOT_CACHED);
+      return this.refresh({ status: 'ready' });
+    }
+    const { lastSeq } = thread.conversation;
+    const seq = seqOf(anchor, thread);
     const isOpen = this.state.entries.some(({ message }) => message.seq === seq);
     if (!isOpen) this.window.moveTo(seq, lastSeq);
+    const fromShelf = anchor.kind === 'message' && isShelfTarget(thread, seq);
     this.reading.startAt(seq, fromShelf ? lastSeq : null);
-    const moved: TimelineAnchor = anchor.kind === 'latest' ? { ...anchor } : { ...anchor, seq };
-    this.state = { ...this.state, status: 'ready', anchor: moved, older: 'idle', newer: 'idle' };
-    this.refresh(true);
+    this.refresh({
+      status: 'ready',
+      anchor: anchor.kind === 'latest' ? { ...anchor } : { ...anchor, seq },
+      older: 'idle',
+      newer: 'idle',
+    });
   }
 
   private async loadPage(side: 'older' | 'newer', range: SeqRange): Promise<void> {
@@ -171,19 +172,11 @@ export class ConversationTimeline implements Timeline {
     const move = this.moves;
     this.window.extend(range);
     this.update({ [side]: 'loading' });
-    const loaded = await this.fetch(range);
-    if (move !== this.moves) return;
-    this.state = { ...this.state, [side]: loaded ? 'idle' : 'failed' };
-    this.refresh(true);
-  }
-
-  private async fetch(range: SeqRange): Promise<boolean> {
     const loaded = await fetchRange(this.engine, this.conversationId, range);
-    this.engine.publisher.publish();
-    return loaded;
+    if (move === this.moves) this.refresh({ [side]: loaded ? 'idle' : 'failed' });
   }
 
-  private refresh(changed = false): void {
+  private refresh(change: Partial<TimelineState> = {}): void {
     const { thread, engine } = this;
     if (!thread) {
       this.generation = null;
@@ -193,13 +186,14 @@ export class ConversationTimeline implements Timeline {
     const cameOnline = online && !this.wasOnline;
     this.wasOnline = online;
     if (this.generation !== engine.replica.generation) return this.open(thread);
-    if (this.state.status === 'failed' && cameOnline) return void this.reload();
-    if (this.state.status !== 'ready') return;
+    const { status } = { ...this.state, ...change };
+    if (status === 'failed' && cameOnline) return void this.reload();
+    if (status !== 'ready') return;
 
-    this.update(this.pageOf(thread), changed);
+    this.update({ ...change, ...this.pageOf(thread) });
     if (this.watched) {
-      for (const change of this.reading.changesFor(thread, this.state.entries)) {
-        engine.changes.add(this.conversationId, change);
+      for (const read of this.reading.changesFor(thread, this.state.entries)) {
+        engine.changes.add(this.conversationId, read);
       }
     }
     if (cameOnline && this.state.older === 'failed') void this.loadOlder();
@@ -226,9 +220,9 @@ export class ConversationTimeline implements Timeline {
     };
   }
 
-  private update(change: Partial<TimelineState>, changed = false): void {
+  private update(change: Partial<TimelineState>): void {
     const keys = Object.keys(change) as (keyof TimelineState)[];
-    if (!changed && keys.every(key => change[key] === this.state[key])) return;
+    if (keys.every(key => change[key] === this.state[key])) return;
     this.state = { ...this.state, ...change };
     for (const listener of this.listeners) listener();
   }
