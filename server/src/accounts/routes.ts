@@ -1,0 +1,4 @@
+import type { Context } from '../context';
+import type { Serve } from '../http/api';
+
+export function serveAccounts(_serve: Serve, _ctx: Context): void {}

@@ -1,0 +1,44 @@
+import type { Kysely } from 'kysely';
+import { runStatements } from '../statements';
+
+export const up = (db: Kysely<unknown>): Promise<void> =>
+  runStatements(
+    db,
+    `
+    create table roster_entries (
+      id text primary key,
+      "schoolId" text not null references schools (id),
+      "memberNo" text not null,
+      "realName" text not null,
+      email text not null,
+      role text not null,
+      grade integer,
+      major text,
+      stage text,
+      "userId" text unique references users (id),
+      unique ("schoolId", "memberNo")
+    );
+
+    create table roster_units (
+      id text primary key,
+      "schoolId" text not null references schools (id),
+      name text not null,
+      unique ("schoolId", name)
+    );
+
+    create table roster_entry_units (
+      "entryId" text not null references roster_entries (id),
+      "unitId" text not null references roster_units (id),
+      primary key ("entryId", "unitId")
+    );
+    create index roster_entries_by_unit on roster_entry_units ("unitId");
+
+    create table group_places (
+      "conversationId" text not null references conversations (id),
+      "entryId" text not null references roster_entries (id),
+      role text not null,
+      primary key ("conversationId", "entryId")
+    );
+    create index group_places_by_entry on group_places ("entryId");
+    `
+  );

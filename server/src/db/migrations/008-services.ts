@@ -1,0 +1,10 @@
+import type { Kysely } from 'kysely';
+import { runStatements } from '../statements';
+
+export const up = (db: Kysely<unknown>): Promise<void> =>
+  runStatements(
+    db,
+    `
+
+    `
+  );

@@ -1,0 +1,166 @@
+// Every write goes through here. Writes run one at a time across all nodes, so a rule can check
+// and then act without a race, and those that arrive together share one sync to disk.
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { sql } from 'kysely';
+import type { Logger } from 'pino';
+import type { Clock } from '../context';
+import { Refusal } from '../http/refusal';
+import type { Change } from '../realtime/changes';
+import type { Cluster } from '../realtime/cluster';
+import { appendToJournal, readJournal } from '../realtime/journal';
+import type { Db } from './schema';
+
+export interface Tx {
+  db: Db;
+  /** This write's place in the order of all writes. */
+  revision: number;
+  now: number;
+  /** Tells connected members, once committed. */
+  announce(change: Change): void;
+  /** For what cannot be rolled back, such as removing a file. */
+  afterCommit(effect: () => Promise<unknown>): void;
+}
+
+export interface Writer {
+  /**
+   * Resolves once `work` is on disk; if it throws, nothing of it is kept. Everyone else's writes
+   * wait meanwhile, so `work` awaits only `tx.db`, and a long task is split into several writes.
+   */
+  write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
+  /** Hands `deliver` the changes of every process from now on, in commit order. */
+  followChanges(deliver: (changes: Change[]) => void): Promise<void>;
+  close(): Promise<void>;
+}
+
+interface Waiting {
+  work(tx: Tx): Promise<unknown>;
+  resolve(result: unknown): void;
+  reject(error: unknown): void;
+}
+
+interface Outcome {
+  changes: Change[];
+  settle(): void;
+}
+
+const MAX_WRITES_PER_COMMIT = 200;
+const POLL_MS = 500;
+
+export function createWriter(parts: {
+  db: Db;
+  clock: Clock;
+  log: Logger;
+  cluster: Cluster;
+}): Writer {
+  const { db, clock, log, cluster } = parts;
+  const waiting: Waiting[] = [];
+  let follower: { revision: number; deliver(changes: Change[]): void } | undefined;
+  let poller: NodeJS.Timeout | undefined;
+  let pollDue = false;
+  let draining: Promise<void> | undefined;
+
+  async function attempt(trx: Db, write: Waiting, revision: number): Promise<Outcome> {
+    const changes: Change[] = [];
+    const effects: (() => Promise<unknown>)[] = [];
+    await sql`savepoint one_write`.execute(trx);
+    try {
+      const result = await write.work({
+        db: trx,
+        revision,
+        now: clock.now(),
+        announce: change => changes.push(change),
+        afterCommit: effect => effects.push(effect),
+      });
+      const settle = (): void => {
+        write.resolve(result);
+        for (const effect of effects) {
+          effect().catch((err: unknown) => log.error({ err }, 'A step after a commit failed'));
+        }
+      };
+      return { changes, settle };
+    } catch (error) {
+      // A full disk ends the whole transaction, savepoint and all; report that cause.
+      await sql`rollback to one_write`.execute(trx).catch(() => Promise.reject(error));
+      return { changes: [], settle: () => write.reject(error) };
+    } finally {
+      await sql`release one_write`.execute(trx).catch(() => undefined);
+    }
+  }
+
+  async function catchUp(source: Db, revision: number): Promise<void> {
+    if (!follower || follower.revision === revision) return;
+    const changes = await readJournal(source, follower.revision, revision);
+    follower.revision = revision;
+    follower.deliver(changes);
+  }
+
+  async function commit(batch: Waiting[]): Promise<void> {
+    const { outcomes, changes, revision } = await db.transaction().execute(async trx => {
+      const { revision } = await trx
+        .updateTable('write_counter')
+        .set(eb => ({ revision: eb('revision', '+', batch.length) }))
+        .returning('revision')
+        .executeTakeFirstOrThrow();
+      const previous = revision - batch.length;
+      await catchUp(trx, previous);
+      const outcomes: Outcome[] = [];
+      for (const write of batch) {
+        outcomes.push(await attempt(trx, write, previous + outcomes.length + 1));
+      }
+      const changes = outcomes.flatMap(outcome => outcome.changes);
+      if (changes.length) await appendToJournal(trx, { revision, createdAt: clock.now() }, changes);
+      return { outcomes, changes, revision };
+    });
+    for (const outcome of outcomes) outcome.settle();
+    if (changes.length) cluster.wakeOthers();
+    if (!follower) return;
+    // Acknowledgements leave first: a notice may have thousands of sockets to reach.
+    await nextTurn();
+    follower.revision = revision;
+    follower.deliver(changes);
+  }
+
+  async function drain(): Promise<void> {
+    while (waiting.length || pollDue) {
+      await nextTurn();
+      const batch = waiting.splice(0, MAX_WRITES_PER_COMMIT);
+      pollDue = false;
+      try {
+        await (batch.length ? commit(batch) : catchUp(db, await currentRevision(db)));
+      } catch (err) {
+        log.error({ err }, 'The database is not taking writes');
+        const refusal = new Refusal(503, 'The server could not save this. Try again shortly.');
+        for (const write of batch) write.reject(refusal);
+      }
+    }
+    draining = undefined;
+  }
+
+  function poll(): void {
+    pollDue = true;
+    draining ??= drain();
+  }
+
+  return {
+    write: <Result>(work: (tx: Tx) => Promise<Result>) =>
+      new Promise<Result>((resolve, reject) => {
+        waiting.push({ work, resolve, reject });
+        draining ??= drain();
+      }),
+    async followChanges(deliver) {
+      follower = { revision: await currentRevision(db), deliver };
+      poller = setInterval(poll, POLL_MS);
+      cluster.onWake(poll);
+    },
+    async close() {
+      clearInterval(poller);
+      cluster.onWake(() => undefined);
+      await draining;
+    },
+  };
+}
+
+export async function currentRevision(db: Db): Promise<number> {
+  const counter = await db.selectFrom('write_counter').select('revision').executeTakeFirstOrThrow();
+  return counter.revision;
+}

@@ -1,0 +1,3 @@
+export interface JobTables {
+  job_runs: { name: string; startedAt: number };
+}

@@ -1,0 +1,100 @@
+// Raises a tracked message again for those who have not read it.
+import { REMINDER_INTERVAL_MS, type Message } from '@campus/contract/messages';
+import { MINUTE } from '@campus/contract/time';
+import type { Member } from '../accounts/sessions';
+import type { Context } from '../context';
+import { chunksOf } from '../db/values';
+import type { Tx } from '../db/writer';
+import { invalid, Refusal } from '../http/refusal';
+import { editMessage } from './edits';
+import { toMessage, type MessageRow } from './message-rows';
+import { requireWatchedMessage, watcherIdsOf } from './receipts';
+
+const MAILS_AT_ONCE = 5;
+
+function requireRemindable(
+  { deletedAt, remindedAt, readCount, recipientCount }: MessageRow,
+  now: number
+): void {
+  if (deletedAt) throw invalid('That message was deleted.');
+  if (readCount === recipientCount) throw invalid('Everyone has read this message.');
+  const retryAfterMs = remindedAt === null ? 0 : remindedAt + REMINDER_INTERVAL_MS - now;
+  if (retryAfterMs > 0) {
+    // Not 429: a client would retry that by itself, and send a reminder that nobody asked for.
+    throw new Refusal(
+      409,
+      `A reminder can go out once in 30 minutes. Try again in ${Math.ceil(retryAfterMs / MINUTE)} min.`,
+      { retryAfterMs }
+    );
+  }
+}
+
+async function markUnreadAsReminded(
+  tx: Tx,
+  { conversationId, seq }: MessageRow
+): Promise<string[]> {
+  const rows = await tx.db
+    .updateTable('marks')
+    .set({ remindedAt: tx.now })
+    .where('conversationId', '=', conversationId)
+    .where('seq', '=', seq)
+    .where('recipient', '=', 1)
+    .where('seenAt', 'is', null)
+    .where('userId', 'in', eb =>
+      eb
+        .selectFrom('members')
+        .select('members.userId')
+        .where('members.conversationId', '=', conversationId)
+    )
+    .returning('userId')
+    .execute();
+  return rows.map(row => row.userId);
+}
+
+/** A closed app gets no alert, so those with no open socket get a mail, without the text. */
+async function mailAbsent(ctx: Context, message: MessageRow, userIds: string[]): Promise<void> {
+  const absent = await ctx.cluster.notConnected(userIds);
+  if (!absent.length) return;
+  const people = await ctx.db
+    .selectFrom('users')
+    .select('schoolEmail')
+    .where('id', 'in', absent)
+    .where('status', '=', 'verified')
+    .where('reminderEmails', '=', 1)
+    .execute();
+  const { displayName, conversationTitle } = message;
+  const subject = `Please read a message from ${displayName} in ${conversationTitle}`;
+  const text = [
+    `${displayName} sent a message in ${conversationTitle} that you have not read yet.`,
+    `Open ${ctx.settings.PUBLIC_URL ?? 'the campus app'} to read it.`,
+    'You can turn these e-mails off under Me, Notifications.',
+  ].join('\n\n');
+  for (const addresses of chunksOf(
+    people.flatMap(person => person.schoolEmail ?? []),
+    MAILS_AT_ONCE
+  )) {
+    await Promise.all(
+      addresses.map(to =>
+        ctx.mailer
+          .send({ to, subject, text })
+          .catch((err: unknown) => ctx.log.warn({ err }, 'A reminder mail was not sent'))
+      )
+    );
+  }
+}
+
+export const sendReminder = (ctx: Context, member: Member, messageId: string): Promise<Message> =>
+  ctx.write(async tx => {
+    const message = await requireWatchedMessage(tx.db, member, messageId, 'send a reminder');
+    requireRemindable(message, tx.now);
+    const unread = await markUnreadAsReminded(tx, message);
+    const reminded = await editMessage(tx, message, { remindedAt: tx.now });
+    tx.announce({
+      type: 'changed',
+      conversationId: message.conversationId,
+      revision: tx.revision,
+      userIds: [...unread, ...(await watcherIdsOf(tx.db, message))],
+    });
+    if (member.role === 'staff') tx.afterCommit(() => mailAbsent(ctx, message, unread));
+    return toMessage(reminded);
+  });

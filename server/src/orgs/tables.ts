@@ -1,0 +1,1 @@
+export type OrgTables = Record<never, never>;

@@ -1,0 +1,60 @@
+// What nodes share through Redis. Nothing here is needed for delivery to be right: while Redis is
+// down, each node finds the others' changes in the journal half a second later.
+import { randomUUID } from 'node:crypto';
+import { Redis } from 'ioredis';
+import type { Logger } from 'pino';
+
+export interface Cluster {
+  redis: Redis | undefined;
+  wakeOthers(): void;
+  onWake(listener: () => void): void;
+  setConnected(userId: string, connected: boolean): void;
+  /** Those of `userIds` who have no open socket on any node. */
+  notConnected(userIds: string[]): Promise<string[]>;
+  leave(): void;
+}
+
+const WAKE_CHANNEL = 'campus:wake';
+// A node subscribes for each of its members, so Redis forgets them by itself if the node dies.
+const presenceChannel = (userId: string): string => `campus:connected:${userId}`;
+const ignore = (): void => undefined;
+
+export function joinCluster(redisUrl: string | undefined, log: Logger): Cluster {
+  const nodeId = randomUUID();
+  const connectedHere = new Set<string>();
+  const redis = redisUrl
+    ? new Redis(redisUrl, { enableOfflineQueue: false, commandTimeout: 1000 })
+    : undefined;
+  const subscriber = redis?.duplicate({ autoResubscribe: false });
+  let wake = ignore;
+
+  redis?.on('error', err => log.warn({ err }, 'Redis is not answering'));
+  subscriber?.on('error', ignore);
+  subscriber?.on('ready', () => {
+    subscriber.subscribe(WAKE_CHANNEL, ...[...connectedHere].map(presenceChannel)).catch(ignore);
+  });
+  subscriber?.on('message', (_channel, sender) => sender !== nodeId && wake());
+
+  return {
+    redis,
+    wakeOthers: () => void redis?.publish(WAKE_CHANNEL, nodeId).catch(ignore),
+    onWake(listener) {
+      wake = listener;
+    },
+    setConnected(userId, connected) {
+      connectedHere[connected ? 'add' : 'delete'](userId);
+      subscriber?.[connected ? 'subscribe' : 'unsubscribe'](presenceChannel(userId)).catch(ignore);
+    },
+    async notConnected(userIds) {
+      const absentHere = userIds.filter(userId => !connectedHere.has(userId));
+      const counts = await redis
+        ?.pubsub('NUMSUB', ...absentHere.map(presenceChannel))
+        .catch(ignore);
+      return absentHere.filter((_, index) => !counts?.[index * 2 + 1]);
+    },
+    leave() {
+      redis?.disconnect();
+      subscriber?.disconnect();
+    },
+  };
+}

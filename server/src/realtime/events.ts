@@ -1,0 +1,108 @@
+// Answers a socket's events, one at a time and in order, with the rules that REST calls.
+import type { Committed } from '@campus/contract/messages';
+import {
+  clientEvents,
+  isPassingFault,
+  type ClientEventName,
+  type EventOutcome,
+  type MessageAck,
+} from '@campus/contract/socket';
+import type { Context } from '../context';
+import { asRefusal } from '../http/errors';
+import type { RateLimit } from '../http/rate-limits';
+import { Refusal } from '../http/refusal';
+import { moveReadPosition } from '../messages/preferences';
+import { markSeen } from '../messages/receipts';
+import { sendReminder } from '../messages/reminders';
+import { sendMessage } from '../messages/send';
+import type { MemberSocket } from './hub';
+
+const MAX_UNANSWERED = 2000;
+const READS: RateLimit = { what: 'read marks', max: 6000, perMinutes: 1 };
+
+type Handler = (ctx: Context, socket: MemberSocket, payload: unknown) => Promise<Committed>;
+
+const handlers: Record<ClientEventName, Handler> = {
+  async 'message:send'(ctx, socket, payload) {
+    const outgoing = clientEvents['message:send'].parse(payload);
+    const message = await sendMessage(ctx, socket.data.member, outgoing);
+    socket.emit('message:ack', { id: message.id, state: 'sent', message } satisfies MessageAck);
+    return message;
+  },
+  async 'message:read'(ctx, { data: { member } }, payload) {
+    const { messageId } = clientEvents['message:read'].parse(payload);
+    await ctx.limits.consume(READS, member.id);
+    return ctx.write(tx => markSeen(tx, member, messageId));
+  },
+  async 'conversation:read'(ctx, { data: { member } }, payload) {
+    const { conversationId, seq } = clientEvents['conversation:read'].parse(payload);
+    await ctx.limits.consume(READS, member.id);
+    return ctx.write(tx => moveReadPosition(tx, member, conversationId, seq));
+  },
+  async 'reminder:send'(ctx, { data: { member } }, payload) {
+    return sendReminder(ctx, member, clientEvents['reminder:send'].parse(payload).messageId);
+  },
+};
+
+function refusalAck(payload: unknown, { status, message: reason, details }: Refusal): MessageAck {
+  const given = (payload as { id?: unknown } | null | undefined)?.id;
+  const id = typeof given === 'string' ? given.slice(0, 100) : '';
+  return isPassingFault(status)
+    ? { id, state: 'queued', reason, retryAfterMs: details.retryAfterMs }
+    : { id, state: 'failed', reason };
+}
+
+export interface EventAnswerer {
+  listen(socket: MemberSocket): void;
+  /** Takes no more events, and resolves once those under way are answered. */
+  finish(): Promise<unknown>;
+}
+
+export function answerEvents(ctx: Context): EventAnswerer {
+  const underWay = new Set<Promise<void>>();
+  let finishing = false;
+
+  async function answer(
+    socket: MemberSocket,
+    name: string,
+    payload: unknown
+  ): Promise<EventOutcome> {
+    try {
+      if (finishing) throw new Refusal(503, 'The server is restarting.');
+      if (!Object.hasOwn(handlers, name)) throw new Refusal(404, 'There is no such event.');
+      const { revision } = await handlers[name as ClientEventName](ctx, socket, payload);
+      return { ok: true, revision };
+    } catch (error) {
+      const refusal = asRefusal(error, ctx.log);
+      if (name === 'message:send') socket.emit('message:ack', refusalAck(payload, refusal));
+      const { status, message: reason, details } = refusal;
+      return { ok: false, status, reason, retryAfterMs: details.retryAfterMs };
+    }
+  }
+
+  return {
+    listen(socket) {
+      let previous = Promise.resolve();
+      let unanswered = 0;
+      socket.onAny((name: string, ...args: unknown[]) => {
+        if (++unanswered > MAX_UNANSWERED) return void socket.conn.close();
+        const callback = args.find(argument => typeof argument === 'function');
+        const turn = previous.then(async () => {
+          // What a closed socket left waiting must not overtake its owner's next connection.
+          if (socket.connected) {
+            const outcome = await answer(socket, name, args[0]);
+            callback?.(outcome);
+          }
+          unanswered -= 1;
+          underWay.delete(turn);
+        });
+        underWay.add(turn);
+        previous = turn;
+      });
+    },
+    finish() {
+      finishing = true;
+      return Promise.all(underWay);
+    },
+  };
+}

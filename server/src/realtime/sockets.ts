@@ -1,0 +1,46 @@
+// Accepts Socket.IO connections from verified members.
+import { UNAUTHORISED } from '@campus/contract/socket';
+import type { FastifyInstance } from 'fastify';
+import { Server } from 'socket.io';
+import { requireMember, requireSession } from '../accounts/sessions';
+import type { Context } from '../context';
+import { asRefusal } from '../http/errors';
+import { conversationIdsOf } from '../messages/membership';
+import { answerEvents } from './events';
+import { createHub, type MemberServer } from './hub';
+
+export async function attachSockets(app: FastifyInstance, ctx: Context): Promise<void> {
+  const io: MemberServer = new Server(app.server, { serveClient: false });
+  const hub = createHub(io);
+  const events = answerEvents(ctx);
+  await ctx.followChanges(hub.deliver);
+
+  io.use(async (socket, next) => {
+    try {
+      const accessChanges = hub.accessChanges();
+      const session = await requireSession(ctx, socket.handshake.auth.token);
+      const member = requireMember(session);
+      const conversationIds = await conversationIdsOf(ctx.db, member.id);
+      socket.data = { member, sessionId: session.id, conversationIds, accessChanges };
+      next();
+    } catch (error) {
+      const { status, message } = asRefusal(error, ctx.log);
+      const refused = new Error(status < 500 ? UNAUTHORISED : message);
+      next(Object.assign(refused, { data: { status, message } }));
+    }
+  });
+
+  io.on('connection', socket => {
+    if (!hub.admit(socket)) return void socket.conn.close();
+    const userId = socket.data.member.id;
+    ctx.cluster.setConnected(userId, true);
+    socket.on('disconnect', () => ctx.cluster.setConnected(userId, hub.isConnected(userId)));
+    events.listen(socket);
+  });
+
+  app.addHook('preClose', async () => {
+    await events.finish();
+    // Closing the transport, unlike a disconnect packet, makes clients reconnect by themselves.
+    io.engine.close();
+  });
+}
