@@ -1,3 +1,4 @@
+import { MINUTE } from '@campus/contract/time';
 import NetInfo from '@react-native-community/netinfo';
 import { SERVER_URL } from '@/lib/server-url';
 
@@ -7,6 +8,7 @@ export function watchOnline(listener: (online: boolean) => void): void {
     reachabilityUrl: `${SERVER_URL}/api/health`,
     reachabilityMethod: 'GET',
     reachabilityTest: async response => response.ok,
+    reachabilityLongTimeout: 5 * MINUTE,
     useNativeReachability: false,
   });
   NetInfo.addEventListener(state =>

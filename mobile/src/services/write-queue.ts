@@ -42,12 +42,20 @@ export class WriteQueue {
   private failures = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private flushing: Promise<void> | undefined;
+  private lastSubmit: Promise<unknown> = Promise.resolve();
   private stopped = false;
 
   constructor(private readonly parts: WriteQueueParts) {}
 
   /** Sends now if it can. A refusal is thrown, and then nothing is queued. */
-  async submit(write: QueuedWrite): Promise<WriteResult<unknown>> {
+  submit(write: QueuedWrite): Promise<WriteResult<unknown>> {
+    // One at a time, or an "unlike" could overtake its "like".
+    const result = this.lastSubmit.then(() => this.sendOrQueue(write));
+    this.lastSubmit = result.catch(() => {});
+    return result;
+  }
+
+  private async sendOrQueue(write: QueuedWrite): Promise<WriteResult<unknown>> {
     await this.flush();
     if (!this.nextWaiting()) {
       try {
@@ -71,8 +79,11 @@ export class WriteQueue {
   }
 
   async retry(write: QueuedWrite): Promise<void> {
-    if (write.failure)
-      await this.parts.save({ ...write, failure: undefined, queuedAt: Date.now() });
+    if (write.failure) {
+      // The server may have dropped uploads that nothing came to use.
+      const images = Object.fromEntries(Object.keys(write.images).map(uri => [uri, null]));
+      await this.parts.save({ ...write, images, failure: undefined, queuedAt: Date.now() });
+    }
     await this.flush();
   }
 

@@ -113,6 +113,7 @@ describe('My messages', () => {
     const remove = serve(messageRoutes.remove, { message: sent('recent', 2 * HOUR) });
     await renderScreen(<MyMessagesScreen />);
     await screen.findByText('The old message');
+    serve(messageRoutes.mine, { items: [sent('old', 2 * DAY)], nextCursor: null });
     fireEvent.press(screen.getByRole('button', { name: 'Delete message' }));
     press('Delete');
     await waitFor(() => expect(screen.queryByText('The recent message')).toBeNull());
