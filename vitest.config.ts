@@ -15,7 +15,12 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'sqlite',
-          include: [...serverTests, 'contract/**/*.test.ts', 'mobile/src/**/*.test.ts'],
+          include: [
+            ...serverTests,
+            'contract/**/*.test.ts',
+            'mobile/src/**/*.test.ts',
+            'faults/*.test.ts',
+          ],
         },
       },
       {
@@ -26,6 +31,7 @@ export default defineConfig({
           globalSetup: 'server/src/testing/postgres-setup.ts',
         },
       },
+      { extends: true, test: { name: 'cluster', include: ['faults/cluster/*.test.ts'] } },
     ],
   },
 });

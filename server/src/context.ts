@@ -1,6 +1,5 @@
 // Everything that a rule needs from the outside, opened once per process.
 import { mkdir } from 'node:fs/promises';
-import path from 'node:path';
 import { pino, type Logger } from 'pino';
 import { connectDatabase, type Database } from './db/connect';
 import { migrate } from './db/migrate';
@@ -9,6 +8,7 @@ import { createRateLimits, type RateLimits } from './http/rate-limits';
 import { createSmtpMailer, type Mailer } from './mail/mailer';
 import { joinCluster, type Cluster } from './realtime/cluster';
 import type { Settings } from './settings';
+import { uploadsFolder } from './uploads/folder';
 
 export interface Clock {
   now(): number;
@@ -40,7 +40,7 @@ export async function openContext(settings: Settings, parts: ContextParts = {}):
     log = pino({ level: settings.LOG_LEVEL, serializers: { err: describeError } }),
     mailer = createSmtpMailer(settings),
   } = parts;
-  const uploadsDir = path.join(settings.DATA_DIR, 'uploads');
+  const uploadsDir = uploadsFolder(settings.DATA_DIR);
   await mkdir(uploadsDir, { recursive: true, mode: 0o700 });
 
   const { db, snapshot } = connectDatabase(settings, log);

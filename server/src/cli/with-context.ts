@@ -1,0 +1,14 @@
+import { openContext, type Context } from '../context';
+import { readSettings } from '../settings';
+
+/** Runs a command on the deployment's data. A server may be running on it at the same time. */
+export async function withContext<Result>(
+  work: (ctx: Context) => Promise<Result>
+): Promise<Result> {
+  const ctx = await openContext(readSettings(process.env));
+  try {
+    return await work(ctx);
+  } finally {
+    await ctx.close();
+  }
+}

@@ -1,0 +1,3 @@
+import path from 'node:path';
+
+export const uploadsFolder = (dataDir: string): string => path.join(dataDir, 'uploads');
