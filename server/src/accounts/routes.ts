@@ -1,4 +1,34 @@
+import { accountRoutes } from '@campus/contract/accounts';
 import type { Context } from '../context';
 import type { Serve } from '../http/api';
+import type { RateLimit } from '../http/rate-limits';
+import { changePassword, signIn, signUp } from './credentials';
+import { readAccount, updateProfile } from './profile';
+import { endSessions } from './sessions';
 
-export function serveAccounts(_serve: Serve, _ctx: Context): void {}
+// A whole campus shares a few addresses, so this only stops a flood.
+const PUBLIC_CALLS: RateLimit = { what: 'requests from this network', max: 3000, perMinutes: 1 };
+
+export function serveAccounts(serve: Serve, ctx: Context): void {
+  serve(accountRoutes.signUp, async ({ body, request }) => {
+    await ctx.limits.consume(PUBLIC_CALLS, request.ip);
+    return signUp(ctx, body);
+  });
+  serve(accountRoutes.signIn, async ({ body, request }) => {
+    await ctx.limits.consume(PUBLIC_CALLS, request.ip);
+    return signIn(ctx, body, request.ip);
+  });
+  serve(accountRoutes.signOut, async ({ session }) => {
+    await ctx.write(tx => endSessions(tx, session.userId, session.id));
+    return {};
+  });
+  serve(accountRoutes.changePassword, ({ session, body }) =>
+    changePassword(ctx, session.userId, body)
+  );
+  serve(accountRoutes.me, async ({ session }) => ({
+    user: await readAccount(ctx.db, session.userId),
+  }));
+  serve(accountRoutes.updateMe, async ({ member, body }) => ({
+    user: await updateProfile(ctx, member, body),
+  }));
+}
