@@ -7,6 +7,7 @@ import * as orgs from './migrations/005-orgs';
 import * as square from './migrations/006-square';
 import * as resources from './migrations/007-resources';
 import * as services from './migrations/008-services';
+import * as groups from './migrations/009-groups';
 import type { Db } from './schema';
 
 const migrations: Record<string, Migration> = {
@@ -18,6 +19,7 @@ const migrations: Record<string, Migration> = {
   '006-square': square,
   '007-resources': resources,
   '008-services': services,
+  '009-groups': groups,
 };
 
 // Kysely wraps migrations in a transaction on PostgreSQL only; a crash must not leave half a one.

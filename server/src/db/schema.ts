@@ -1,6 +1,7 @@
 // Every table, gathered from the features. Times are epoch milliseconds.
 import type { Kysely } from 'kysely';
 import type { AccountTables } from '../accounts/tables';
+import type { GroupTables } from '../groups/tables';
 import type { JobTables } from '../jobs/tables';
 import type { MessageTables } from '../messages/tables';
 import type { OrgTables } from '../orgs/tables';
@@ -12,6 +13,7 @@ import type { SquareTables } from '../square/tables';
 import type { UploadTables } from '../uploads/tables';
 
 export type Tables = AccountTables &
+  GroupTables &
   JobTables &
   JournalTables &
   MessageTables &

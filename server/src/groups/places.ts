@@ -4,8 +4,13 @@ import type { ConversationRole } from '@campus/contract/conversations';
 import { groupBy } from 'es-toolkit';
 import { chunksOf } from '../db/values';
 import type { Tx } from '../db/writer';
-import { addMembers, createConversation, removeMembers } from '../messages/membership';
-import { setMemberRole } from './roles';
+import {
+  addMembers,
+  createConversation,
+  removeMembers,
+  updateMember,
+} from '../messages/membership';
+import { roleIn } from './access';
 
 export interface Place {
   conversationId: string;
@@ -84,16 +89,20 @@ export const selectClassPlaces = (db: Tx['db']) =>
     .innerJoin('conversations', 'conversations.id', 'group_places.conversationId')
     .innerJoin('roster_entries', 'roster_entries.id', 'group_places.entryId')
     .select(['conversationId', 'entryId', 'userId', 'group_places.role', 'title'])
+    .select('roster_entries.role as rosterRole')
     .where('groupType', '=', 'class');
 
-async function setPlaceRole(tx: Tx, place: Place, role: ConversationRole): Promise<void> {
+export async function setPlaceRole(tx: Tx, place: Place, role: ConversationRole): Promise<void> {
   await tx.db
     .updateTable('group_places')
     .set({ role })
     .where('conversationId', '=', place.conversationId)
     .where('entryId', '=', place.entryId)
     .execute();
-  if (place.userId) await setMemberRole(tx, place.conversationId, place.userId, role);
+  const { conversationId, userId } = place;
+  if (userId && (await roleIn(tx.db, conversationId, userId)) !== 'owner') {
+    await updateMember(tx, conversationId, userId, { role });
+  }
 }
 
 /** Puts each entry in exactly its listed classes, staff as admins. Write the entries first. */
@@ -174,6 +183,6 @@ export async function adoptOwnerlessGroups(
     .execute();
   for (const { id } of ownerless) {
     const joined = await addMembers(tx, id, [adminId], 'owner');
-    if (!joined.length) await setMemberRole(tx, id, adminId, 'owner');
+    if (!joined.length) await updateMember(tx, id, adminId, { role: 'owner' });
   }
 }

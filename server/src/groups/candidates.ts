@@ -1,0 +1,109 @@
+// Turns "these people, these classes, these member numbers" into roster entries.
+import type { Additions } from '@campus/contract/groups';
+import type { MemberRole } from '@campus/contract/people';
+import { partition, uniq, uniqBy } from 'es-toolkit';
+import type { Member } from '../accounts/sessions';
+import type { Db } from '../db/schema';
+import { chunksOf } from '../db/values';
+import { invalid, notFound } from '../http/refusal';
+import { requireRosterAccess } from './access';
+
+export interface Candidate {
+  entryId: string;
+  userId: string | null;
+  realName: string;
+  role: MemberRole;
+}
+
+const MAX_NAMED = 10;
+
+/** "A, B, C and 12 more", for a refusal. */
+export function nameSome(names: string[]): string {
+  const rest = names.length - MAX_NAMED;
+  return names.slice(0, MAX_NAMED).join(', ') + (rest > 0 ? ` and ${rest} more` : '');
+}
+
+const selectCandidates = (db: Db) =>
+  db
+    .selectFrom('roster_entries')
+    .leftJoin('users', 'users.id', 'roster_entries.userId')
+    .select(['roster_entries.id as entryId', 'userId', 'realName', 'roster_entries.role'])
+    .where(eb => eb.or([eb('userId', 'is', null), eb('users.status', '=', 'verified')]));
+
+export async function byUserIds(db: Db, schoolId: string, ids: string[]): Promise<Candidate[]> {
+  const userIds = uniq(ids);
+  const found: Candidate[] = [];
+  for (const chunk of chunksOf(userIds)) {
+    const rows = await selectCandidates(db)
+      .select('roster_entries.schoolId')
+      .where('userId', 'in', chunk)
+      .execute();
+    // Checked here: as a condition it makes SQLite walk the whole school.
+    found.push(...rows.filter(row => row.schoolId === schoolId));
+  }
+  if (found.length < userIds.length) throw notFound('member');
+  return found;
+}
+
+async function byClassIds(db: Db, schoolId: string, ids: string[]): Promise<Candidate[]> {
+  if (!ids.length) return [];
+  const classes = await db
+    .selectFrom('conversations')
+    .select('id')
+    .where('id', 'in', ids)
+    .where('schoolId', '=', schoolId)
+    .where('groupType', '=', 'class')
+    .execute();
+  if (classes.length < uniq(ids).length) throw notFound('class');
+  return selectCandidates(db)
+    .innerJoin('group_places', 'group_places.entryId', 'roster_entries.id')
+    .where('conversationId', 'in', ids)
+    .where('roster_entries.role', '=', 'student')
+    .execute();
+}
+
+const spellingsOf = (memberNo: string): string[] => [
+  memberNo,
+  memberNo.toUpperCase(),
+  memberNo.toLowerCase(),
+];
+
+export async function byMemberNumbers(
+  db: Db,
+  schoolId: string,
+  memberNos: string[]
+): Promise<{ candidates: Candidate[]; found: string[]; unknown: string[] }> {
+  const entries = new Map<string, Candidate>();
+  for (const chunk of chunksOf(uniq(memberNos.flatMap(spellingsOf)))) {
+    const rows = await selectCandidates(db)
+      .select('memberNo')
+      .where('roster_entries.schoolId', '=', schoolId)
+      .where('memberNo', 'in', chunk)
+      .execute();
+    for (const row of rows) entries.set(row.memberNo, row);
+  }
+  const entryOf = (memberNo: string): Candidate | undefined =>
+    spellingsOf(memberNo)
+      .map(spelling => entries.get(spelling))
+      .find(Boolean);
+  const [known, unknown] = partition(uniq(memberNos), memberNo => !!entryOf(memberNo));
+  const found = uniqBy(known, entryOf);
+  return { candidates: found.map(memberNo => entryOf(memberNo)!), found, unknown };
+}
+
+export async function findCandidates(
+  db: Db,
+  member: Member,
+  { userIds, classIds, memberNos }: Additions
+): Promise<Candidate[]> {
+  if (classIds.length || memberNos.length) {
+    requireRosterAccess(member, 'add a whole class or a list of member numbers');
+  }
+  const { candidates, unknown } = await byMemberNumbers(db, member.schoolId, memberNos);
+  if (unknown.length) {
+    throw invalid(`Not on the roster, or suspended: ${nameSome(unknown)}.`, 'memberNos');
+  }
+  const chosen = await byUserIds(db, member.schoolId, userIds);
+  const classmates = await byClassIds(db, member.schoolId, classIds);
+  return uniqBy([...chosen, ...classmates, ...candidates], candidate => candidate.entryId);
+}

@@ -1,0 +1,69 @@
+// The roster's classes. Each is a class group, and its name is the one that the roster uses.
+import type { RosterClass } from '@campus/contract/groups';
+import type { Page } from '@campus/contract/http';
+import { sql } from 'kysely';
+import type { Db } from '../db/schema';
+import { nameKey, PAGE_QUERY_LIMIT, readCursor, toPage } from '../http/paging';
+import { invalid } from '../http/refusal';
+import { activeOwner, GROUP_SUMMARY } from './access';
+import { matchesWords } from './name-search';
+import type { Search } from './people';
+
+/** A school admin who has no place in a class only looks after it until someone runs it. */
+const runners = sql<number>`(
+  select count(*) from ${activeOwner} and (users."isAdmin" = 0 or exists (
+    select 1 from roster_entries join group_places on group_places."entryId" = roster_entries.id
+    where roster_entries."userId" = users.id and group_places."conversationId" = conversations.id
+  ))
+)`.as('runners');
+
+const studentCount = sql<number>`(
+  select count(*) from group_places join roster_entries on roster_entries.id = "entryId"
+  where "conversationId" = conversations.id and roster_entries.role = 'student'
+)`.as('studentCount');
+
+const selectClasses = (db: Db, schoolId: string) =>
+  db.selectFrom('conversations').where('schoolId', '=', schoolId).where('groupType', '=', 'class');
+
+export async function listClasses(
+  db: Db,
+  schoolId: string,
+  { q, cursor }: Search
+): Promise<Page<RosterClass>> {
+  const after = readCursor(cursor, nameKey);
+  const rows = await selectClasses(db, schoolId)
+    .select([...GROUP_SUMMARY, studentCount, runners])
+    .where(matchesWords('title', q))
+    .$if(!!after, query => query.where(sql<boolean>`(title, id) > (${sql.join(after!)})`))
+    .orderBy('title')
+    .orderBy('id')
+    .limit(PAGE_QUERY_LIMIT)
+    .execute();
+  return toPage(
+    rows.map(row => ({ ...row, unclaimed: !row.runners })),
+    row => [row.name, row.id]
+  );
+}
+
+const comparable = (name: string): string =>
+  name.normalize('NFKC').toLowerCase().replace(/\s+/g, '');
+
+/** Also refuses a name that a roster file could not hold. */
+export async function findClassNamed(
+  db: Db,
+  schoolId: string,
+  name: string
+): Promise<Omit<RosterClass, 'studentCount'> | undefined> {
+  if (name.includes('|')) {
+    throw invalid('A class name cannot hold "|", which separates classes on the roster.', 'name');
+  }
+  const classes = await selectClasses(db, schoolId).select(['id', 'title']).execute();
+  const wanted = comparable(name);
+  const match = classes.find(({ title }) => comparable(title) === wanted);
+  if (!match) return undefined;
+  const found = await selectClasses(db, schoolId)
+    .select([...GROUP_SUMMARY, runners])
+    .where('id', '=', match.id)
+    .executeTakeFirstOrThrow();
+  return { ...found, unclaimed: !found.runners };
+}
