@@ -1,0 +1,35 @@
+import { expect } from 'vitest';
+import { test } from '../../testing/test';
+
+test('a write that fails leaves nothing behind and does not harm those committed with it', async ({
+  campus,
+}) => {
+  const { write, db } = campus.ctx;
+  const effects = [];
+  const add = (name, then = tx => tx.revision) =>
+    write(async tx => {
+      await tx.db.insertInto('job_runs').values({ name, startedAt: 0 }).execute();
+      tx.afterCommit(async () => effects.push(name));
+      return then(tx);
+    });
+
+  const outcomes = await Promise.allSettled([
+    add('a'),
+    add('b', () => Promise.reject(new Error('refused'))),
+    add('a'),
+    add('c'),
+  ]);
+
+  expect(outcomes.map(outcome => outcome.status)).toEqual([
+    'fulfilled',
+    'rejected',
+    'rejected',
+    'fulfilled',
+  ]);
+  expect(outcomes[3].value).toBeGreaterThan(outcomes[0].value);
+  expect(await db.selectFrom('job_runs').select('name').orderBy('name').execute()).toEqual([
+    { name: 'a' },
+    { name: 'c' },
+  ]);
+  expect(effects).toEqual(['a', 'c']);
+});

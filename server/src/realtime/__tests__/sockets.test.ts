@@ -1,0 +1,82 @@
+import { accountRoutes } from '@campus/contract/accounts';
+import { DAY, MINUTE } from '@campus/contract/time';
+import { expect } from 'vitest';
+import { openContext } from '../../context';
+import { removeMembers } from '../../messages/membership';
+import { sendOrgNotice } from '../../messages/notices';
+import { readSettings } from '../../settings';
+import { TEST_PASSWORD } from '../../testing/seed';
+import { test } from '../../testing/test';
+import { readJournal } from '../journal';
+
+test('a socket needs the live token of a verified member', async ({ campus }) => {
+  const ann = await campus.addMember('Ann');
+  await expect(campus.client().connect()).rejects.toThrow('unauthorised');
+  await expect(campus.client('made-up').connect()).rejects.toThrow('unauthorised');
+  campus.advanceClock(31 * DAY);
+  await expect(ann.connect()).rejects.toThrow('unauthorised');
+});
+
+test("signing out closes that session's sockets and no others", async ({ campus }) => {
+  const ann = await campus.addMember('Ann');
+  const body = { email: ann.email, password: TEST_PASSWORD };
+  const laptop = campus.client((await campus.client().call(accountRoutes.signIn, { body })).token);
+  const [onPhone, onLaptop] = await Promise.all([ann.connect(), laptop.connect()]);
+
+  await laptop.call(accountRoutes.signOut);
+
+  await expect.poll(() => onLaptop.socket.connected).toBe(false);
+  await ann.send(await campus.addGroup('Notes', ann, []), 'still here');
+  expect(await onPhone.waitFor('message:new')).toMatchObject({ body: 'still here' });
+});
+
+test("a removed member's open socket gets nothing more", async ({ campus }) => {
+  const [ann, bo] = await Promise.all([campus.addMember('Ann'), campus.addMember('Bo')]);
+  const [group, other] = [
+    await campus.addGroup('Lab', ann, [bo]),
+    await campus.addGroup('Other', ann, [bo]),
+  ];
+  const live = await bo.connect();
+
+  await campus.ctx.write(tx => removeMembers(tx, group, [bo.id]));
+  await ann.send(group, 'private');
+  await ann.send(other, 'open');
+
+  await live.waitFor('message:new');
+  expect(live.received('message:new')).toMatchObject([{ body: 'open' }]);
+  expect(live.received('conversation:removed')).toMatchObject([{ conversationId: group }]);
+});
+
+test('what another process writes reaches open sockets, in order', async ({ campus }) => {
+  const [editor, ann] = await Promise.all([campus.addMember('Ed'), campus.addMember('Ann')]);
+  const channel = await campus.addChannel('Library', editor, [ann]);
+  const live = await ann.connect();
+  const command = await openContext(readSettings(campus.env));
+
+  await command.write(tx => sendOrgNotice(tx, channel, editor.id, { body: 'first' }));
+  await editor.send(channel, 'second', { kind: 'app' });
+  await command.write(tx => sendOrgNotice(tx, channel, editor.id, { body: 'third' }));
+  await command.close();
+
+  await live.waitFor('message:new', message => message.seq === 3);
+  expect(live.received('message:new').map(message => message.body)).toEqual([
+    'first',
+    'second',
+    'third',
+  ]);
+});
+
+test('the journal is pruned, and a reader that needed the pruned part is told so', async ({
+  campus,
+}) => {
+  const ann = await campus.addMember('Ann');
+  const { revision } = await ann.send(await campus.addGroup('Notes', ann, []), 'hello');
+  expect(await readJournal(campus.ctx.db, revision - 1, revision)).toMatchObject([
+    { message: { body: 'hello' } },
+  ]);
+
+  campus.advanceClock(5 * MINUTE);
+  await campus.runDueJobs();
+
+  expect(await readJournal(campus.ctx.db, revision - 1, revision)).toEqual([{ type: 'missed' }]);
+});
