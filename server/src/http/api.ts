@@ -36,13 +36,12 @@ async function readFile(request: FastifyRequest, maxBytes: number): Promise<Buff
   const tooLarge = new Refusal(413, `A file can be at most ${maxBytes / 2 ** 20} MB.`);
   const FORM_OVERHEAD_BYTES = 10_000;
   if (Number(request.headers['content-length']) > maxBytes + FORM_OVERHEAD_BYTES) throw tooLarge;
-  let bytes: Buffer | undefined;
-  try {
-    const part = await request.file({ limits: { fileSize: maxBytes, files: 1, fields: 10 } });
-    bytes = await part?.toBuffer();
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw tooLarge;
-  }
+  const part = await request
+    .file({ limits: { fileSize: maxBytes, files: 1, fields: 10 } })
+    .catch(() => undefined);
+  const bytes = await part?.toBuffer().catch(() => undefined);
+  // `toBuffer` does not always throw when it is the last chunk that passes the limit.
+  if (part?.file.truncated) throw tooLarge;
   if (!bytes) throw invalid('Send one file as multipart/form-data, in the field "file".', 'file');
   return bytes;
 }
