@@ -27,22 +27,23 @@ async function requireDeletable(tx: Tx, member: Member, messageId: string): Prom
   return message;
 }
 
+export async function eraseMessage(ctx: Context, tx: Tx, stored: MessageRow): Promise<Message> {
+  if (stored.deletedAt) return toMessage(stored);
+  const message = toMessage(
+    await editMessage(tx, stored, {
+      deletedAt: tx.now,
+      body: '',
+      imageUrl: null,
+      linkKind: null,
+      linkId: null,
+      pinnedAt: null,
+      pinnedUntil: null,
+    })
+  );
+  if (stored.imageUrl) await releaseUploads(ctx, tx, { kind: 'message', targetId: stored.id });
+  tx.announce({ type: 'message', event: 'message:deleted', message });
+  return message;
+}
+
 export const deleteMessage = (ctx: Context, member: Member, messageId: string): Promise<Message> =>
-  ctx.write(async tx => {
-    const stored = await requireDeletable(tx, member, messageId);
-    if (stored.deletedAt) return toMessage(stored);
-    const message = toMessage(
-      await editMessage(tx, stored, {
-        deletedAt: tx.now,
-        body: '',
-        imageUrl: null,
-        linkKind: null,
-        linkId: null,
-        pinnedAt: null,
-        pinnedUntil: null,
-      })
-    );
-    if (stored.imageUrl) await releaseUploads(ctx, tx, { kind: 'message', targetId: messageId });
-    tx.announce({ type: 'message', event: 'message:deleted', message });
-    return message;
-  });
+  ctx.write(async tx => eraseMessage(ctx, tx, await requireDeletable(tx, member, messageId)));

@@ -95,6 +95,12 @@ export const sendReminder = (ctx: Context, member: Member, messageId: string): P
       revision: tx.revision,
       userIds: [...unread, ...(await watcherIdsOf(tx.db, message))],
     });
-    if (member.role === 'staff') tx.afterCommit(() => mailAbsent(ctx, message, unread));
+    // A socket's `member` is as old as its connection, and the roster may have changed since.
+    const { role } = await tx.db
+      .selectFrom('users')
+      .select('role')
+      .where('id', '=', member.id)
+      .executeTakeFirstOrThrow();
+    if (role === 'staff') tx.afterCommit(() => mailAbsent(ctx, message, unread));
     return toMessage(reminded);
   });
