@@ -20,6 +20,9 @@ const UNUSED_ON_THE_WEB = [
 
 const config = getDefaultConfig(__dirname);
 
+// The web's QR decoder.
+config.resolver.assetExts.push('wasm');
+
 config.resolver.resolveRequest = (context, name, platform) => {
   const found = context.resolveRequest(context, name, platform);
   const path = found.filePath?.replaceAll('\\', '/') ?? '';
