@@ -1,0 +1,70 @@
+import type { ReactNode, SyntheticEvent } from 'react';
+import { Platform, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { clockTime } from '@/lib/time';
+import type { TimelineEntry } from '@/services/messaging/types';
+import { summaryOf } from '@/services/messaging/views/text';
+import { opacity } from '@/theme';
+import { imageOf, isDeleted } from './message-host';
+import { DELIVERY } from './Stamp';
+
+interface Props {
+  entry: TimelineEntry;
+  onMenu: () => void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+const MENU_ACTIONS = [{ name: 'activate' }, { name: 'longpress', label: 'Message options' }];
+const LONG_PRESS_MS = 350;
+
+function labelOf(entry: TimelineEntry): string {
+  const { message, mine, delivery } = entry;
+  const sender = mine && message.kind === 'chat' ? 'You' : message.senderName;
+  return [
+    `${sender}: ${message.body || summaryOf(message)}`,
+    message.body && imageOf(entry) && 'Photo',
+    clockTime(message.sentAt),
+    (entry.pinned || entry.kept) && 'Pinned',
+    mine && !isDeleted(entry) && DELIVERY[delivery].label,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** A bubble or card, whose menu opens by long press, right click, Enter or screen reader. */
+export default function MessageSurface({ entry, onMenu, style, children }: Props): ReactNode {
+  function onContextMenu(event: SyntheticEvent): void {
+    // The browser's own menu is the useful one on a link or on selected text.
+    if ((event.target as Element).closest('a') || getSelection()?.isCollapsed === false) return;
+    event.preventDefault();
+    onMenu();
+  }
+
+  function onKeyDown(event: SyntheticEvent & { key: string }): void {
+    if (event.target !== event.currentTarget || !['Enter', ' '].includes(event.key)) return;
+    event.preventDefault();
+    onMenu();
+  }
+
+  const hasMenu = !isDeleted(entry);
+  const menuProps =
+    Platform.OS === 'web'
+      ? { onContextMenu, onKeyDown }
+      : { accessibilityActions: MENU_ACTIONS, onAccessibilityAction: onMenu };
+  return (
+    <Pressable
+      role="article"
+      aria-label={labelOf(entry)}
+      delayLongPress={LONG_PRESS_MS}
+      style={({ pressed }) => [style, styles.surface, pressed && hasMenu && styles.pressed]}
+      {...(hasMenu && { ...menuProps, onLongPress: onMenu })}
+    >
+      {children}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { cursor: 'auto' },
+  pressed: { opacity: opacity.pressed },
+});
