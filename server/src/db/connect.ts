@@ -26,6 +26,9 @@ function openSqlite(file: string): SqliteDatabase {
   sqlite.pragma('foreign_keys = ON');
   // Overwrites a deleted message's text instead of leaving it in a free page.
   sqlite.pragma('secure_delete = ON');
+  // Savepoints keep their undo pages in memory, and a busy page is copied back less often.
+  sqlite.pragma('temp_store = MEMORY');
+  sqlite.pragma('wal_autocheckpoint = 4000');
   const statements = new LRUCache<string, Sqlite.Statement>({
     maxSize: CACHED_SQL_CHARACTERS,
     sizeCalculation: (_statement, query) => query.length,

@@ -3,7 +3,7 @@ import type { Message } from '@campus/contract/messages';
 import { sql } from 'kysely';
 import { chunksOf } from '../db/values';
 import type { Tx } from '../db/writer';
-import { toMessage, type MessageRow, type Sender, type StoredMessage } from './message-rows';
+import { messageFrom, type Sender, type StoredMessage } from './message-rows';
 
 export type Content = Pick<StoredMessage, 'id' | 'conversationId' | 'kind' | 'senderId' | 'body'> &
   Partial<Pick<StoredMessage, 'imageUrl' | 'linkKind' | 'linkId' | 'tracked' | 'pinnedUntil'>>;
@@ -54,20 +54,24 @@ async function storeRecipients(
   return Number(numInsertedOrUpdatedRows);
 }
 
-async function appendChunk(tx: Tx, messages: NewMessage[]): Promise<MessageRow[]> {
+async function appendChunk(tx: Tx, messages: NewMessage[]): Promise<Message[]> {
   const lastSeqs = await reserveNumbers(tx, messages);
   const stored: StoredMessage[] = [];
-  const rows: MessageRow[] = [];
+  const appended: Message[] = [];
   for (const { content, sender } of messages) {
     const seq = (lastSeqs.get(content.conversationId) ?? 0) + 1;
     lastSeqs.set(content.conversationId, seq);
     const message: StoredMessage = {
-      imageUrl: null,
-      linkKind: null,
-      linkId: null,
-      tracked: 0,
-      pinnedUntil: null,
-      ...content,
+      id: content.id,
+      conversationId: content.conversationId,
+      kind: content.kind,
+      senderId: content.senderId,
+      body: content.body,
+      imageUrl: content.imageUrl ?? null,
+      linkKind: content.linkKind ?? null,
+      linkId: content.linkId ?? null,
+      tracked: content.tracked ?? 0,
+      pinnedUntil: content.pinnedUntil ?? null,
       seq,
       revision: tx.revision,
       sentAt: tx.now,
@@ -80,16 +84,16 @@ async function appendChunk(tx: Tx, messages: NewMessage[]): Promise<MessageRow[]
     };
     if (message.tracked) message.recipientCount = await storeRecipients(tx, message);
     stored.push(message);
-    rows.push({ ...sender, ...message });
+    appended.push(messageFrom(message, sender));
   }
   await tx.db.insertInto('messages').values(stored).execute();
-  return rows;
+  return appended;
 }
 
 export async function appendMessages(tx: Tx, messages: NewMessage[]): Promise<Message[]> {
   const appended: Message[] = [];
   for (const chunk of chunksOf(messages)) {
-    appended.push(...(await appendChunk(tx, chunk)).map(toMessage));
+    appended.push(...(await appendChunk(tx, chunk)));
   }
   for (const message of appended) tx.announce({ type: 'message', event: 'message:new', message });
   return appended;

@@ -30,7 +30,9 @@ export const selectMessages = (
       'users.avatarUrl',
     ]) as never;
 
-export function toMessage(row: MessageRow): Message {
+export const toMessage = (row: MessageRow): Message => messageFrom(row, row);
+
+export function messageFrom(row: StoredMessage, sender: Sender): Message {
   const isNotice = row.kind === 'app';
   return {
     id: row.id,
@@ -39,9 +41,9 @@ export function toMessage(row: MessageRow): Message {
     revision: row.revision,
     kind: row.kind,
     senderId: row.senderId ?? undefined,
-    senderName: isNotice ? row.conversationTitle : (row.displayName ?? ''),
-    senderRole: isNotice ? 'organisation' : (row.senderRole ?? 'student'),
-    senderAvatarUrl: (!isNotice && row.avatarUrl) || undefined,
+    senderName: isNotice ? sender.conversationTitle : (sender.displayName ?? ''),
+    senderRole: isNotice ? 'organisation' : (sender.senderRole ?? 'student'),
+    senderAvatarUrl: (!isNotice && sender.avatarUrl) || undefined,
     body: row.body,
     imageUrl: row.imageUrl ?? undefined,
     link: row.linkKind && row.linkId ? { kind: row.linkKind, id: row.linkId } : undefined,

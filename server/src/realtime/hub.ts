@@ -3,6 +3,7 @@
 import type { Server, Socket } from 'socket.io';
 import type { Member } from '../accounts/sessions';
 import type { Change } from './changes';
+import { sendEvents, type LiveEvent } from './outlet';
 
 export interface SocketData {
   member: Member;
@@ -33,60 +34,79 @@ export function createHub(io: MemberServer): Hub {
   const lastAccessChange = new Map<string, number>();
   let accessChanges = 0;
 
-  const socketsOf = (userId: string): MemberSocket[] =>
-    [...(rooms.get(userId) ?? [])].flatMap(id => io.sockets.sockets.get(id) ?? []);
-
-  function emit(targets: string[], event: string, payload: unknown): void {
-    // Socket.IO reads an empty list of rooms as everyone.
-    if (targets.length) io.to(targets).emit(event, payload);
-  }
-
-  function askToSync(targets: string[], conversationId: string, revision: number): void {
-    const sockets = targets.reduce((sum, room) => sum + (rooms.get(room)?.size ?? 0), 0);
-    const spreadMs = sockets * SPREAD_MS_PER_SOCKET;
-    emit(targets, 'conversation:changed', { conversationId, revision, spreadMs });
-  }
-
-  function changeAccess(userIds: string[], apply: (socket: MemberSocket) => unknown): void {
-    accessChanges += 1;
-    for (const userId of userIds) {
-      lastAccessChange.set(userId, accessChanges);
-      socketsOf(userId).forEach(apply);
+  function socketsIn(roomIds: string[]): MemberSocket[] {
+    const sockets: MemberSocket[] = [];
+    for (const roomId of new Set(roomIds)) {
+      for (const socketId of rooms.get(roomId) ?? []) {
+        const socket = io.sockets.sockets.get(socketId);
+        if (socket) sockets.push(socket);
+      }
     }
+    return sockets;
   }
 
-  function deliver(change: Change): void {
+  function askToSync(sockets: MemberSocket[], conversationId: string, revision: number): void {
+    const spreadMs = sockets.length * SPREAD_MS_PER_SOCKET;
+    sendEvents(sockets, [['conversation:changed', { conversationId, revision, spreadMs }]]);
+  }
+
+  function noteAccessChange(userIds: string[]): MemberSocket[] {
+    accessChanges += 1;
+    for (const userId of userIds) lastAccessChange.set(userId, accessChanges);
+    return socketsIn(userIds);
+  }
+
+  function apply(change: Exclude<Change, { type: 'message' }>): void {
     switch (change.type) {
-      case 'message':
-        return emit([change.message.conversationId], change.event, change.message);
       case 'toUsers':
-        return emit(change.userIds, change.event, change.payload);
-      case 'changed':
-        return askToSync(
-          change.userIds ?? [change.conversationId],
-          change.conversationId,
-          change.revision
-        );
-      case 'joined':
-        changeAccess(change.userIds, socket => socket.join(change.conversationId));
-        return askToSync(change.userIds, change.conversationId, change.revision);
+        return sendEvents(socketsIn(change.userIds), [[change.event, change.payload]]);
+      case 'changed': {
+        const { userIds, conversationId, revision } = change;
+        return askToSync(socketsIn(userIds ?? [conversationId]), conversationId, revision);
+      }
+      case 'joined': {
+        const sockets = noteAccessChange(change.userIds);
+        for (const socket of sockets) void socket.join(change.conversationId);
+        return askToSync(sockets, change.conversationId, change.revision);
+      }
       case 'left': {
         const { userIds, conversationId, revision } = change;
-        changeAccess(userIds, socket => socket.leave(conversationId));
-        return emit(userIds, 'conversation:removed', { conversationId, revision });
+        const sockets = noteAccessChange(userIds);
+        for (const socket of sockets) void socket.leave(conversationId);
+        return sendEvents(sockets, [['conversation:removed', { conversationId, revision }]]);
       }
       case 'signedOut':
-        return changeAccess([change.userId], socket => {
-          if (!change.sessionId || change.sessionId === socket.data.sessionId)
-            socket.disconnect(true);
-        });
+        return noteAccessChange([change.userId])
+          .filter(socket => !change.sessionId || change.sessionId === socket.data.sessionId)
+          .forEach(socket => socket.disconnect(true));
       case 'missed':
         return io.sockets.sockets.forEach(socket => socket.conn.close());
     }
   }
 
+  function deliver(changes: Change[]): void {
+    // A run of messages goes out together, conversation by conversation.
+    const run = new Map<string, LiveEvent[]>();
+    const endRun = (): void => {
+      for (const [conversationId, events] of run) sendEvents(socketsIn([conversationId]), events);
+      run.clear();
+    };
+    for (const change of changes) {
+      if (change.type === 'message') {
+        const { event, message } = change;
+        const events = run.get(message.conversationId) ?? [];
+        events.push([event, message]);
+        run.set(message.conversationId, events);
+      } else {
+        endRun();
+        apply(change);
+      }
+    }
+    endRun();
+  }
+
   return {
-    deliver: changes => changes.forEach(deliver),
+    deliver,
     accessChanges: () => accessChanges,
     admit(socket) {
       const { member, conversationIds } = socket.data;
