@@ -6,6 +6,7 @@ import type { MessageHost } from '../message/message-host';
 import MessageItem from '../message/MessageItem';
 import Heading from './Heading';
 import PageEdge from './PageEdge';
+import { restoreReadingOrder } from './reading-order';
 import { seqOfRow, type TimelineRow } from './rows';
 import { useFollowLatest } from './useFollowLatest';
 import { useViewportWatch } from './useViewportWatch';
@@ -49,6 +50,7 @@ export default function MessageList({
     const following = follower.check(viewport);
     onPlace({ away: !following, resumeAt: (following ? rows.at(-1) : viewport.rows[0])?.key });
     if (watched) reportVisible(steady.map(seqOfRow).filter(seq => seq > 0));
+    if (steady.length === viewport.rows.length) restoreReadingOrder(list.current);
     const ahead = viewport.height * SCREENS_AHEAD;
     if (hasOlder && older === 'idle' && viewport.above < ahead) void loadOlder();
     if (hasNewer && newer === 'idle' && viewport.below < ahead) void loadNewer();
@@ -102,6 +104,7 @@ export default function MessageList({
       onCommitLayoutEffect={onResize}
       onContentSizeChange={onResize}
       onLayout={onResize}
+      onFocus={() => restoreReadingOrder(list.current)}
       keyboardShouldPersistTaps="handled"
       // In a browser, any scroll would take the focus from the composer, even to show what was sent.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
