@@ -1,11 +1,24 @@
 import { messageRoutes } from '@campus/contract/messages';
 import {
-  addCourse, bubble, button, composer, linger, markAllRead, messagesInView, onServer,
-  openConversation, scrollBy, sendMany, type,
+  addCourse,
+  bubble,
+  button,
+  composer,
+  linger,
+  markAllRead,
+  messagesInView,
+  onServer,
+  openConversation,
+  scrollBy,
+  sendMany,
+  type,
 } from './support/conversation';
 import { expect, test } from './support/fixtures';
 
-test('opens at the first unread message, and reads only as far as the view goes', async ({ campus, openAs }) => {
+test('opens at the first unread message, and reads only as far as the view goes', async ({
+  campus,
+  openAs,
+}) => {
   const { mei, omar, id } = await addCourse(campus);
   await sendMany(omar, id, 'old', 60);
   await markAllRead(mei, id);
@@ -34,7 +47,10 @@ test('pages both ways without the view moving', async ({ campus, openAs }) => {
   await expect(page.getByTestId('highlighted-message')).toContainText('line 150');
   await linger(page);
 
-  for (const [side, pixels] of [['earlier', -9000], ['later', 19_000]] as const) {
+  for (const [side, pixels] of [
+    ['earlier', -9000],
+    ['later', 19_000],
+  ] as const) {
     let release = (): void => {};
     const held = new Promise<void>(resolve => (release = resolve));
     await page.route('**/messages?*', route => held.then(() => route.continue()));
@@ -51,7 +67,10 @@ test('pages both ways without the view moving', async ({ campus, openAs }) => {
     await page.unrouteAll({ behavior: 'wait' });
   }
 
-  for (const [end, pixels] of [['line 400', 5000], ['line 1', -5000]] as const) {
+  for (const [end, pixels] of [
+    ['line 400', 5000],
+    ['line 1', -5000],
+  ] as const) {
     await expect(async () => {
       await scrollBy(page, pixels);
       await expect(bubble(page, end)).toBeInViewport({ timeout: 500 });
@@ -59,7 +78,10 @@ test('pages both ways without the view moving', async ({ campus, openAs }) => {
   }
 });
 
-test('scrolled up 40 rows, five arrive: the view stays and says "5 new"', async ({ campus, openAs }) => {
+test('scrolled up 40 rows, five arrive: the view stays and says "5 new"', async ({
+  campus,
+  openAs,
+}) => {
   const { mei, omar, id } = await addCourse(campus);
   await sendMany(omar, id, 'line', 90);
   await markAllRead(mei, id);
@@ -82,7 +104,10 @@ test('scrolled up 40 rows, five arrive: the view stays and says "5 new"', async 
   await expect.poll(async () => (await onServer(mei, id))?.unread).toBe(0);
 });
 
-test('stays on the latest message through a flood, a smaller window and my own send', async ({ campus, openAs }) => {
+test('stays on the latest message through a flood, a smaller window and my own send', async ({
+  campus,
+  openAs,
+}) => {
   const { mei, omar, id } = await addCourse(campus);
   await sendMany(omar, id, 'line', 12);
   await markAllRead(mei, id);
@@ -104,7 +129,10 @@ test('stays on the latest message through a flood, a smaller window and my own s
   await expect(bubble(page, 'back at the end')).toBeInViewport({ ratio: 1 });
 });
 
-test('pin a message, send 1,000 more, tap the pin: it is on screen and the chat stays unread', async ({ campus, openAs }) => {
+test('pin a message, send 1,000 more, tap the pin: it is on screen and the chat stays unread', async ({
+  campus,
+  openAs,
+}) => {
   const { teacher, mei, omar, id } = await addCourse(campus);
   await sendMany(omar, id, 'before', 30);
   const pinned = await teacher.send(id, 'The midterm is in Hall B');

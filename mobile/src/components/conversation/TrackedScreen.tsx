@@ -14,7 +14,7 @@ export default function TrackedScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const thread = useThread(id);
   const route = conversationRoutes.trackedAndPinned;
-  const query = usePagedQuery(route, { params: { id } }, { enabled: !!thread });
+  const query = usePagedQuery(route, { params: { id }, query: {} }, { enabled: !!thread });
   useLiveReload(route, thread, query.items);
   if (!thread) return <MissingConversation />;
 

@@ -18,7 +18,8 @@ export default function RecipientList({ detail }: { detail: ReadDetail }): React
   const { read, unread, unverified } = detail;
   const [side, setSide] = useState<Side>(unread.length > 0 ? 'unread' : 'read');
   const people = useMemo(
-    () => (side === 'unread' ? unread : [...read].sort((a, b) => (b.readAt ?? 0) - (a.readAt ?? 0))),
+    () =>
+      side === 'unread' ? unread : [...read].sort((a, b) => (b.readAt ?? 0) - (a.readAt ?? 0)),
     [side, read, unread]
   );
 

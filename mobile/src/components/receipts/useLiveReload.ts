@@ -20,7 +20,9 @@ export function useLiveReload(
   const cached = thread?.messages ?? [];
   const state = JSON.stringify([
     thread?.conversation.role,
-    cached.filter(it => it.tracked || it.pin).map(it => [it.seq, it.receipts, it.pin, it.deletedAt]),
+    cached
+      .filter(it => it.tracked || it.pin)
+      .map(it => [it.seq, it.receipts, it.pin, it.deletedAt]),
     thread?.shelf.map(item => item.message.id),
   ]);
   const known = useRef(state);
