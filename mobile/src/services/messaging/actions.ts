@@ -50,8 +50,13 @@ export function createActions(engine: Engine): MessagingActions {
 
     const kind = thread.conversation.kind === 'channel' ? 'app' : 'chat';
     await outbox.add({ conversationId, kind, body, imageUri, tracked, pin });
-    // The member may have begun the next message meanwhile, or sent only a picture.
-    if (drafts.get(conversationId).text.trim() === body) drafts.save(conversationId, EMPTY_DRAFT);
+    // Whatever the member has typed or picked since then stays.
+    const draft = drafts.get(conversationId);
+    drafts.save(conversationId, {
+      ...EMPTY_DRAFT,
+      ...(draft.text.trim() !== body && { text: draft.text, tracked: draft.tracked }),
+      ...(draft.imageUri !== imageUri && { imageUri: draft.imageUri }),
+    });
     publisher.publish();
   }
 
@@ -92,6 +97,8 @@ export function createActions(engine: Engine): MessagingActions {
     keepMessage: (message, kept) =>
       change(message.conversationId, { type: 'keep', ...targetOf(message), kept }),
     removeFromShelf(message) {
+      // It may have been seen a moment ago, in a batch that is not drawn yet.
+      publisher.publish();
       const { unkeep, dismiss } = rightsFor(message);
       const target = targetOf(message);
       if (unkeep) change(message.conversationId, { type: 'keep', ...target, kept: false });

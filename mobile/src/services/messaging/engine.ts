@@ -63,7 +63,7 @@ export class Engine implements MessagingSession {
         const dropShownChanges = this.changes.expectSync();
         return reply => {
           dropShownChanges(reply);
-          this.onSynced();
+          this.onSynced(reply.full);
         };
       },
       onFailure: () => {
@@ -156,11 +156,12 @@ export class Engine implements MessagingSession {
     this.publisher.changed();
   }
 
-  private onSynced(): void {
+  private onSynced(full: boolean): void {
     this.load = 'ready';
     this.synced = true;
-    this.cache.changed();
     this.publisher.publish();
+    if (full) this.cache.saveSoon();
+    else this.cache.changed();
   }
 
   private receive(event: LiveEvent): void {

@@ -8,6 +8,7 @@ import type { Link } from './link';
 import { outboxItem, toOutgoing, type OutboxItem } from './outbox-item';
 import { StoredQueue } from './storage/stored-queue';
 import { Alarm } from './timers';
+import { summaryOf } from './views/text';
 
 const GAVE_UP = 'It could not be sent within 24 hours.';
 /** An ack can overtake the messages just before it. This long after, a gap is a real one. */
@@ -141,7 +142,7 @@ export class Outbox {
     if (!item) return;
 
     const ack = await connection.send(toOutgoing(item));
-    if (ack.state === 'failed') return this.fail(id, ack.reason);
+    if (ack.state === 'failed') return this.refuse(item, ack.reason);
     if (ack.state === 'queued') {
       throw new ApiError(503, { message: ack.reason, retryAfterMs: ack.retryAfterMs });
     }
@@ -149,6 +150,18 @@ export class Outbox {
     if (ack.message.seq > lastSeq + 1) await this.awaitEcho(id);
     sync.receive({ name: 'message:new', data: ack.message });
     this.settle(ack.message);
+  }
+
+  /** In a conversation that I have left, there is no bubble to show the failure. */
+  private async refuse({ id, conversationId, body }: OutboxItem, reason: string): Promise<void> {
+    const { ports, replica, sync } = this.link;
+    await sync.now().catch(() => {});
+    if (!replica.conversations.has(conversationId)) {
+      ports.listener.onRefusal(
+        `"${summaryOf({ body })}" was not sent. You are no longer in that conversation.`
+      );
+    }
+    await this.fail(id, reason);
   }
 
   private async awaitEcho(id: string): Promise<void> {

@@ -77,8 +77,13 @@ function applyChange(
     return changed(changeHighlight(conversation, messageId, { dismissed: true }));
   }
 
-  // I acted on its bubble, so I have seen it.
-  const highlighted = withHighlight(conversation, message, viewerId, { seen: true });
+  // A tracked message that has no highlight yet is not waiting to be seen.
+  const highlighted = withHighlight(
+    conversation,
+    message,
+    viewerId,
+    message.tracked ? { seen: true } : {}
+  );
   return change.type === 'keep'
     ? changed(changeHighlight(highlighted, messageId, { kept: change.kept }))
     : changed(changeHighlight(highlighted, messageId, { dismissed: false }), {

@@ -85,6 +85,8 @@ export interface ShelfItem {
 export interface Draft {
   text: string;
   tracked: boolean;
+  /** An image from `pickImages` that waits in the composer. */
+  imageUri?: string;
 }
 
 /** One bubble or card. It keeps its `id` from the outbox to the server. */

@@ -93,6 +93,11 @@ export class Cache {
     this.alarm.within(SAVE_DELAY_MS);
   }
 
+  /** After the screen has had its turn. */
+  saveSoon(): void {
+    this.alarm.within(0);
+  }
+
   /** Saves everything that has changed so far. Never rejects. */
   save(): Promise<void> {
     this.next ??= this.saving.then(() => {

@@ -3,7 +3,11 @@ import { EMPTY_DRAFT } from '../initial-state';
 import type { Draft } from '../types';
 import type { AccountStorage } from './account-storage';
 
-const storedDraft = z.object({ text: z.string(), tracked: z.boolean() });
+const storedDraft = z.object({
+  text: z.string(),
+  tracked: z.boolean(),
+  imageUri: z.string().optional(),
+});
 
 export class Drafts {
   private readonly drafts = new Map<string, Draft>();
@@ -25,7 +29,7 @@ export class Drafts {
   }
 
   save(conversationId: string, draft: Draft): void {
-    if (draft.text === '') {
+    if (draft.text === '' && !draft.imageUri) {
       this.drafts.delete(conversationId);
       void this.storage.remove('draft', conversationId);
     } else {

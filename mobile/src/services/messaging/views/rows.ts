@@ -5,7 +5,7 @@ import {
   type ConversationKind,
 } from '@campus/contract/conversations';
 import type { Draft, InboxFilter, InboxRow, RowPreview, Thread, TimelineEntry } from '../types';
-import { oneLine, summaryOf } from './text';
+import { oneLine, PHOTO, summaryOf } from './text';
 import { countsOf, isMuted } from './unread';
 
 interface RowSource {
@@ -19,7 +19,7 @@ interface RowSource {
 function previewOf({ conversation, unsent, draft, viewerId }: RowSource): RowPreview {
   const failed = unsent.findLast(entry => entry.delivery === 'failed');
   if (failed) return { kind: 'failed', sender: null, text: summaryOf(failed.message) };
-  const typed = oneLine(draft.text.trimStart());
+  const typed = oneLine(draft.text.trimStart()) || (draft.imageUri && PHOTO);
   if (typed) return { kind: 'draft', sender: null, text: typed };
   const queued = unsent.at(-1);
   if (queued) return { kind: 'queued', sender: null, text: summaryOf(queued.message) };

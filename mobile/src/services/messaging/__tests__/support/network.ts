@@ -1,10 +1,12 @@
 // Stands between an engine and its server, to lose, hold back or rewrite what passes.
 import { EventEmitter } from 'node:events';
 import { ApiError } from '@/lib/api-error';
+import { readReply } from '@/services/create-call';
 import type { ChatSocket, Transport } from '../../ports';
 
 export class Network implements Transport {
   up = true;
+  isLosing = false;
   /** Every event that left, and the path of every request. */
   readonly emitted: { event: string; payload: any }[] = [];
   readonly requested: string[] = [];
@@ -22,7 +24,8 @@ export class Network implements Transport {
   call: Transport['call'] = async (route, ...input) => {
     if (!this.up) throw ApiError.network();
     this.requested.push(route.path);
-    const reply = await this.onReply(route.path, await this.server.call(route, ...input));
+    const answer = await this.server.call(route, ...input);
+    const reply = readReply(route, await this.onReply(route.path, answer));
     if (!this.up) throw ApiError.network();
     return reply as never;
   };
@@ -62,10 +65,12 @@ export class Network implements Transport {
     for (const hangUp of [...this.hangUps]) hangUp();
   }
 
-  /** Loses these events until the returned function is called. */
+  /** Loses these events, or with `*` every one, until the returned function is called. */
   lose(...events: string[]) {
-    this.onEvent = (event, payload) => (events.includes(event) ? undefined : payload);
-    return () => void (this.onEvent = (_, payload) => payload);
+    this.isLosing = events.length > 0;
+    const isLost = (event: string) => events.includes(event) || events.includes('*');
+    this.onEvent = (event, payload) => (isLost(event) ? undefined : payload);
+    return () => void this.lose();
   }
 
   /** Holds back the next reply to a path. `answered` resolves once the server has made it. */

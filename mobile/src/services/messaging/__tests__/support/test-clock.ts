@@ -4,10 +4,17 @@ import type { Clock } from '../../ports';
 export class TestClock implements Clock {
   private readonly timers = new Set<{ at: number; fire: () => void }>();
 
+  private pausedAt: number | undefined;
+
   constructor(private offset = 0) {}
 
   now() {
-    return Date.now() + this.offset;
+    return (this.pausedAt ?? Date.now()) + this.offset;
+  }
+
+  /** From here on, only `advance` moves it. */
+  pause() {
+    this.pausedAt = Date.now();
   }
 
   after(ms: number, task: () => void) {
@@ -22,7 +29,8 @@ export class TestClock implements Clock {
         task();
       },
     };
-    const handle = setTimeout(timer.fire, Math.min(ms, 2 ** 31 - 1)).unref();
+    const fireUnlessPaused = () => (ms === 0 || this.pausedAt === undefined) && timer.fire();
+    const handle = setTimeout(fireUnlessPaused, Math.min(ms, 2 ** 31 - 1)).unref();
     this.timers.add(timer);
     return cancel;
   }
