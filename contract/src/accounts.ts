@@ -21,6 +21,10 @@ const code = z
   .trim()
   .regex(/^\d{6}$/, 'Enter the 6-digit code.');
 
+/** Stored and compared in capitals, so `t0042` finds `T0042`. Leading zeros count. */
+export const memberNo = text('The student or staff number', 40).normalize('NFKC').toUpperCase();
+export const realName = text('The name', 100);
+
 export const notificationSettings = z.object({
   chatAlerts: z.boolean(),
   noticeAlerts: z.boolean(),
@@ -111,11 +115,7 @@ export const accountRoutes = {
     path: '/verify/start',
     summary: 'Match a roster entry and e-mail a code to its school address.',
     access: 'account',
-    body: z.object({
-      school: id,
-      memberNo: text('The student or staff number', 40),
-      realName: text('The name', 100),
-    }),
+    body: z.object({ school: id, memberNo, realName }),
     reply: z.object({ maskedEmail: z.string(), expiresAt: z.number() }),
   }),
   confirmVerify: route({

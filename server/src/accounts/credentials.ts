@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import type { Tx } from '../db/writer';
 import type { RateLimit } from '../http/rate-limits';
 import { forbidden, invalid, Refusal } from '../http/refusal';
+import { retireCodes } from './codes';
 import { hashPassword, passwordMatches } from './passwords';
 import { readAccount } from './profile';
 import { endSessions, startSession } from './sessions';
@@ -28,6 +29,15 @@ const wrongCredentials = (): Refusal => new Refusal(401, 'Wrong e-mail address o
 
 /** Returns the id of the new account, which is `pending` until it verifies. */
 export async function createAccount(tx: Tx, email: string, passwordHash: string): Promise<string> {
+  // An account whose roster entry was released can never return, so it gives up its address.
+  await tx.db
+    .updateTable('users')
+    .set(eb => ({ email: eb.ref('id') }))
+    .where(eb => eb.and({ email, status: 'suspended' }))
+    .where(({ not, exists, selectFrom }) =>
+      not(exists(selectFrom('roster_entries').select('id').whereRef('userId', '=', 'users.id')))
+    )
+    .execute();
   const created = await tx.db
     .insertInto('users')
     .values({ id: randomUUID(), email, passwordHash, status: 'pending', createdAt: tx.now })
@@ -95,6 +105,7 @@ export async function replacePassword(
 ): Promise<SignedIn> {
   await tx.db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
   await endSessions(tx, userId);
+  await retireCodes(tx, userId);
   return admit(tx, userId);
 }
 

@@ -1,3 +1,4 @@
 import type { Job } from '../jobs/scheduler';
+import { dropOldCodes } from './codes';
 
-export const accountJobs: Job[] = [];
+export const accountJobs: Job[] = [dropOldCodes];

@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import type { Db } from '../db/schema';
 import { flag, type Flag } from '../db/values';
 import type { Tx } from '../db/writer';
+import { refreshDirectConversations } from '../messages/direct';
 import { attachUploads, releaseUploads } from '../uploads/uses';
 import type { Member } from './sessions';
 
@@ -59,6 +60,7 @@ export function updateProfile(
       const urls = avatarUrl ? [avatarUrl] : [];
       await attachUploads(tx, member, use, urls);
       await releaseUploads(ctx, tx, use, urls);
+      await refreshDirectConversations(tx, member.id);
     }
     const changes = {
       avatarUrl,

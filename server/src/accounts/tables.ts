@@ -36,4 +36,18 @@ export interface AccountTables {
     userId: string;
     lastUsedAt: number;
   };
+  /** Every code mailed in the last day. The old ones count towards the caps on restarts. */
+  codes: {
+    id: string;
+    userId: string;
+    purpose: 'verify' | 'reset';
+    /** The roster entry that a `verify` code claims. */
+    entryId: string | null;
+    sentTo: string;
+    codeHash: string;
+    triesLeft: number;
+    createdAt: number;
+    /** Set once it is mailed, until it is used or replaced. */
+    isCurrent: Generated<Flag>;
+  };
 }

@@ -1,10 +1,13 @@
 import type { ConversationRole } from '@campus/contract/conversations';
 import type { MemberRole, Stage } from '@campus/contract/people';
+import type { Generated } from 'kysely';
+import type { Flag } from '../db/values';
 
 export interface RosterTables {
   roster_entries: {
     id: string;
     schoolId: string;
+    /** In capitals, as the contract's `memberNo` field writes it. */
     memberNo: string;
     realName: string;
     email: string;
@@ -12,6 +15,12 @@ export interface RosterTables {
     grade: number | null;
     major: string | null;
     stage: Stage | null;
+    /** Nobody can verify with a suspended entry, and its account is suspended with it. */
+    suspended: Generated<Flag>;
+    /** Suspended for being missing from a whole roster, which a file that lists it undoes. */
+    leftRoster: Generated<Flag>;
+    /** Whoever verifies with this entry becomes a school admin. */
+    makesAdmin: Generated<Flag>;
     /** The account that verified with this entry. */
     userId: string | null;
   };

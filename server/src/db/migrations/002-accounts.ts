@@ -39,5 +39,19 @@ export const up = (db: Kysely<unknown>): Promise<void> =>
       "lastUsedAt" bigint not null
     );
     create index sessions_by_user on sessions ("userId");
+
+    create table codes (
+      id text primary key,
+      "userId" text not null references users (id),
+      purpose text not null,
+      "entryId" text,
+      "sentTo" text not null,
+      "codeHash" text not null,
+      "triesLeft" integer not null,
+      "createdAt" bigint not null,
+      "isCurrent" integer not null default 0
+    );
+    create index codes_by_user on codes ("userId", purpose);
+    create index codes_by_entry on codes ("entryId");
     `
   );

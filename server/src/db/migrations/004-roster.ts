@@ -15,6 +15,9 @@ export const up = (db: Kysely<unknown>): Promise<void> =>
       grade integer,
       major text,
       stage text,
+      suspended integer not null default 0,
+      "leftRoster" integer not null default 0,
+      "makesAdmin" integer not null default 0,
       "userId" text unique references users (id),
       unique ("schoolId", "memberNo")
     );
