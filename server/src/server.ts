@@ -1,4 +1,5 @@
 // Listens, runs the timed jobs, and stops without losing what was accepted.
+import { once } from 'es-toolkit';
 import { buildApp } from './app';
 import type { Context } from './context';
 import { jobs } from './features';
@@ -18,11 +19,11 @@ export async function startServer(ctx: Context, webDir?: string): Promise<Runnin
   await ctx.write(recordServerStart);
   const app = await buildApp(ctx, webDir);
   const stopJobs = scheduleJobs(ctx, jobs);
-  async function stop(): Promise<void> {
+  const stop = once(async () => {
     await app.close();
     await stopJobs();
     await ctx.close();
-  }
+  });
   try {
     const { HOST: host, PORT: port } = ctx.settings;
     return { url: await app.listen({ host, port, backlog: BACKLOG }), stop };

@@ -12,7 +12,6 @@ export async function runServer(ctx: Context): Promise<string> {
     if (error.code !== 'EADDRINUSE') throw error;
     throw new OperatorError(`Port ${ctx.settings.PORT} is in use. Set PORT to another one.`);
   });
-  let stopping: Promise<void> | undefined;
   async function stop(): Promise<void> {
     setTimeout(() => {
       ctx.log.error('Some requests did not finish in time');
@@ -21,6 +20,6 @@ export async function runServer(ctx: Context): Promise<string> {
     await server.stop();
     process.exit(0);
   }
-  for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => (stopping ??= stop()));
+  for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, stop);
   return ctx.settings.PUBLIC_URL ?? server.url;
 }

@@ -19,12 +19,14 @@ export interface TestCampus extends Seeder {
   readonly ctx: Context;
   mailbox: Mailbox;
   /** Signed out, without a token. */
-  client(token?: string): Client;
+  client(token?: string, url?: string): Client;
   /** Moves the server's clock ahead of the real one. */
   advanceClock(ms: number): void;
   runDueJobs(): Promise<void>;
   /** Stops the server, runs `whileDown`, and starts it again on the same port and data. */
   restart(whileDown?: () => Promise<unknown>): Promise<void>;
+  /** Stops the server and keeps its data, so that the real program can take over its port. */
+  halt(): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -67,7 +69,7 @@ export async function startCampus({
     get ctx() {
       return running.ctx;
     },
-    client: token => createClient(url, token),
+    client: (token, nodeUrl = url) => createClient(nodeUrl, token),
     advanceClock: ms => void (clockAhead += ms),
     runDueJobs: () => runDueJobs(running.ctx, jobs),
     async restart(whileDown) {
@@ -75,6 +77,7 @@ export async function startCampus({
       await whileDown?.();
       running = await start();
     },
+    halt: () => running.server.stop(),
     async stop() {
       await running.server.stop();
       await mailbox.close();

@@ -1,0 +1,119 @@
+// Two real `campus serve` processes on one PostgreSQL and one Redis.
+import { randomUUID } from 'node:crypto';
+import { accountRoutes } from '@campus/contract/accounts';
+import { groupRoutes } from '@campus/contract/groups';
+import { messageRoutes } from '@campus/contract/messages';
+import { systemRoutes } from '@campus/contract/system';
+import { expect, test as base } from 'vitest';
+import { transportFor } from '@/services/messaging/__tests__/support/campus';
+import { startCampus } from '../../server/src/testing/campus';
+import { createDatabase, startPostgres } from '../../server/src/testing/postgres';
+import { addGroupOf, startChatter } from '../support/chatter';
+import { serve } from '../support/program';
+import { startRedis } from '../support/redis';
+
+const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from this pattern.
+  cluster: async ({}, provide) => {
+    const [postgres, redis] = await Promise.all([startPostgres(), startRedis()]);
+    const campus = await startCampus({ env: { DATABASE_URL: postgres.url, REDIS_URL: redis.url } });
+    async function startNodes(env = {}) {
+      await campus.halt();
+      return Promise.all([serve(campus, env), serve(campus, { ...env, PORT: '0' })]);
+    }
+    const via = (node, member) => campus.client(member.token, node.url);
+    await provide({ campus, postgres, redis, startNodes, via });
+    await campus.stop();
+    await redis.stop();
+    postgres.remove();
+  },
+});
+
+test('nodes that start together on an empty database migrate it once', async ({ cluster }) => {
+  const nodes = await cluster.startNodes({ DATABASE_URL: await createDatabase(cluster.postgres.url) });
+
+  for (const node of nodes) {
+    expect(await cluster.via(node, {}).call(systemRoutes.health)).toEqual({ status: 'ok' });
+  }
+});
+
+test('removal and sign-out on one node hold at once on the other', async ({ cluster }) => {
+  const { members, group } = await addGroupOf(cluster.campus, 3);
+  const [owner, removed, stays] = members;
+  const [a, b] = await cluster.startNodes();
+  const [removedLive, staysLive] = await Promise.all([removed, stays].map(m => cluster.via(b, m).connect()));
+
+  await cluster.via(a, owner).send(group, 'before');
+  await cluster.via(a, owner).call(groupRoutes.removeMember, { params: { id: group, userId: removed.id } });
+  await cluster.via(b, owner).send(group, 'after');
+
+  await staysLive.waitFor('message:new', message => message.body === 'after');
+  await removedLive.waitFor('conversation:removed');
+  expect(removedLive.received('message:new').map(message => message.body)).toEqual(['before']);
+  await cluster.via(a, stays).call(accountRoutes.signOut);
+  await expect.poll(() => staysLive.socket.connected).toBe(false);
+});
+
+test('nodes share rate limits, and know who is connected to the other', async ({ cluster }) => {
+  const { campus, via } = cluster;
+  const teacher = await campus.addMember('Teacher', { role: 'staff' });
+  const [present, absent] = [await campus.addMember('Present'), await campus.addMember('Absent')];
+  const group = await campus.addGroup('Course', teacher, [present, absent]);
+  const [a, b] = await cluster.startNodes({ SEND_RATE_LIMIT: '2' });
+  const live = await via(b, present).connect();
+
+  const tracked = await via(a, teacher).send(group, 'Exam', { tracked: true });
+  await via(b, teacher).send(group, 'second');
+  const third = { params: { id: group }, body: { id: randomUUID(), body: 'third' } };
+  expect((await via(a, teacher).attempt(messageRoutes.send, third)).status).toBe(429);
+
+  await via(a, teacher).call(messageRoutes.remind, { params: { id: tracked.id } });
+  await live.waitFor('conversation:changed');
+  await campus.mailbox.take(absent.email);
+  expect(campus.mailbox.mails).toEqual([]);
+});
+
+test('when one node is killed, its members carry on through the other', async ({ cluster }) => {
+  const group = await addGroupOf(cluster.campus, 4);
+  const [a, b] = await cluster.startNodes();
+  const chatter = await startChatter([a.url, b.url], group);
+  await chatter.progress();
+
+  await a.stop('SIGKILL');
+  // As a load balancer would.
+  for (const { device, member } of chatter.talkers) device.network.server = transportFor(b, member.token);
+
+  await chatter.progress();
+  await chatter.expectNothingLost();
+});
+
+test('chat goes on across nodes while Redis restarts', async ({ cluster }) => {
+  const group = await addGroupOf(cluster.campus, 4);
+  const nodes = await cluster.startNodes();
+  const chatter = await startChatter(nodes.map(node => node.url), group);
+  await chatter.progress();
+
+  await cluster.redis.stop();
+  await chatter.progress();
+  await cluster.redis.start();
+
+  await chatter.progress();
+  await chatter.expectNothingLost();
+});
+
+test('sends wait while PostgreSQL restarts, and nobody is signed out', async ({ cluster }) => {
+  const group = await addGroupOf(cluster.campus, 4);
+  const nodes = await cluster.startNodes();
+  const chatter = await startChatter(nodes.map(node => node.url), group);
+  await chatter.progress();
+
+  cluster.postgres.control('stop');
+  const client = cluster.via(nodes[0], group.members[0]);
+  expect((await client.attempt(systemRoutes.health)).status).toBeGreaterThanOrEqual(500);
+  await expect(client.connect()).rejects.not.toThrow('unauthorised');
+  cluster.postgres.control('start');
+
+  await chatter.progress();
+  await chatter.expectNothingLost();
+  expect(nodes.map(node => node.output()).join()).not.toContain('private words');
+});
