@@ -8,11 +8,15 @@ import { test } from '../server/src/testing/test';
 import { addGroupOf, startChatter } from './support/chatter';
 import { serve } from './support/program';
 
-test('a backup of a running server restores with its images, and devices start afresh', async ({ campus }) => {
+test('a backup of a running server restores with its images, and devices start afresh', async ({
+  campus,
+}) => {
   const group = await addGroupOf(campus, 3);
   const [ann, bo] = group.members;
   const album = await campus.addGroup('Album', ann, [bo]);
-  const file = await sharp({ create: { width: 9, height: 9, channels: 3, background: 'teal' } }).png().toBuffer();
+  const file = await sharp({ create: { width: 9, height: 9, channels: 3, background: 'teal' } })
+    .png()
+    .toBuffer();
   const { url: imageUrl } = await ann.call(uploadRoutes.upload, { file });
   await ann.send(album, 'in the backup', { imageUrl });
   const chatter = await startChatter([campus.url], group);
@@ -31,14 +35,24 @@ test('a backup of a running server restores with its images, and devices start a
 
   expect((await bo.call(conversationRoutes.sync, { query: { mark } })).full).toBe(true);
   await expect.poll(() => chatter.talkers[1].device.texts(album)).toEqual(['in the backup']);
-  const image = await bo.attempt(uploadRoutes.download, { params: { id: path.basename(imageUrl) } });
+  const image = await bo.attempt(uploadRoutes.download, {
+    params: { id: path.basename(imageUrl) },
+  });
   expect((await sharp(image.body).metadata()).width).toBe(9);
 });
 
 test('a backup never overwrites, and says when there is nothing to copy', async ({ campus }) => {
   const { DATA_DIR } = campus.env;
 
-  expect(await runCommand(['backup', DATA_DIR], campus.env)).toEqual({ code: 1, output: `campus: ${DATA_DIR} is not empty.\n` });
-  const missing = await runCommand(['backup', path.join(DATA_DIR, 'copy')], { DATA_DIR: path.join(DATA_DIR, 'none') });
-  expect(missing).toMatchObject({ code: 1, output: expect.stringContaining('There is no database') });
+  expect(await runCommand(['backup', DATA_DIR], campus.env)).toEqual({
+    code: 1,
+    output: `campus: ${DATA_DIR} is not empty.\n`,
+  });
+  const missing = await runCommand(['backup', path.join(DATA_DIR, 'copy')], {
+    DATA_DIR: path.join(DATA_DIR, 'none'),
+  });
+  expect(missing).toMatchObject({
+    code: 1,
+    output: expect.stringContaining('There is no database'),
+  });
 });

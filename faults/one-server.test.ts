@@ -39,7 +39,9 @@ test('SIGTERM answers what it accepted and exits with 0', async ({ campus }) => 
 
   expect(await server.stop('SIGTERM')).toBe(0);
 
-  await expect.poll(() => chatter.talkers.some(({ device }) => device.engine.connection.connected)).toBe(false);
+  await expect
+    .poll(() => chatter.talkers.some(({ device }) => device.engine.connection.connected))
+    .toBe(false);
   const acknowledged = chatter.talkers.flatMap(talker => talker.acknowledged).length;
   await serve(campus, { PORT: '0' }).then(async elsewhere => {
     const history = { params: { id: group.group } };
@@ -57,7 +59,8 @@ onLinux('while the disk refuses writes, sends wait and reads go on', async ({ ca
   const [member] = group.members;
   await campus.halt();
   const server = await serve(campus);
-  const limitFiles = size => execFileSync('prlimit', [`--pid=${server.child.pid}`, `--fsize=${size}:`]);
+  const limitFiles = size =>
+    execFileSync('prlimit', [`--pid=${server.child.pid}`, `--fsize=${size}:`]);
   const chatter = await startChatter([server.url], group);
   await chatter.progress();
 
@@ -65,7 +68,9 @@ onLinux('while the disk refuses writes, sends wait and reads go on', async ({ ca
   const send = { params: { id: group.group }, body: { id: randomUUID(), body: 'private words' } };
   expect((await member.attempt(messageRoutes.send, send)).status).toBe(503);
   expect((await member.call(conversationRoutes.list)).conversations).toHaveLength(1);
-  await expect.poll(() => chatter.talkers.every(({ device }) => device.engine.outbox.all().length === 3)).toBe(true);
+  await expect
+    .poll(() => chatter.talkers.every(({ device }) => device.engine.outbox.all().length === 3))
+    .toBe(true);
   limitFiles('unlimited');
 
   await chatter.progress();
@@ -74,13 +79,23 @@ onLinux('while the disk refuses writes, sends wait and reads go on', async ({ ca
   expect(server.output()).not.toContain('private words');
 });
 
-test('with SMTP down chat goes on, Verify says so, and the log keeps no secret', async ({ campus }) => {
+test('with SMTP down chat goes on, Verify says so, and the log keeps no secret', async ({
+  campus,
+}) => {
   const teacher = await campus.addMember('Teacher', { role: 'staff' });
   const absent = await campus.addMember('Absent');
   const course = await campus.addGroup('Course', teacher, [absent]);
-  const entry = { schoolId: campus.schoolId, memberNo: 'N1', realName: 'Nia', email: 'nia@test.example' };
+  const entry = {
+    schoolId: campus.schoolId,
+    memberNo: 'N1',
+    realName: 'Nia',
+    email: 'nia@test.example',
+  };
   await campus.ctx.write(tx =>
-    tx.db.insertInto('roster_entries').values({ ...entry, id: randomUUID(), role: 'student' }).execute()
+    tx.db
+      .insertInto('roster_entries')
+      .values({ ...entry, id: randomUUID(), role: 'student' })
+      .execute()
   );
   const group = await addGroupOf(campus, 2);
   await campus.halt();
@@ -109,32 +124,39 @@ test('with SMTP down chat goes on, Verify says so, and the log keeps no secret',
   expect(server.output()).not.toMatch(new RegExp(`\\b${code}\\b`));
 });
 
-onLinux('a client that stops reading is cut off, and costs a bounded amount of memory', async ({ campus }) => {
-  const group = await addGroupOf(campus, 2);
-  const stalled = await campus.addMember('Stalled');
-  const loud = await campus.addMember('Loud');
-  const hall = await campus.addGroup('Hall', loud, [stalled]);
-  await campus.halt();
-  const server = await serve(campus);
-  const residentMb = () => readFileSync(`/proc/${server.child.pid}/status`, 'utf8').match(/VmRSS:\s+(\d+)/)[1] / 1024;
-  const chatter = await startChatter([server.url], group);
-  const live = await stalled.connect();
-  const stream = live.socket.io.engine.transport.ws;
-  stream.pause();
+onLinux(
+  'a client that stops reading is cut off, and costs a bounded amount of memory',
+  async ({ campus }) => {
+    const group = await addGroupOf(campus, 2);
+    const stalled = await campus.addMember('Stalled');
+    const loud = await campus.addMember('Loud');
+    const hall = await campus.addGroup('Hall', loud, [stalled]);
+    await campus.halt();
+    const server = await serve(campus);
+    const residentMb = () =>
+      readFileSync(`/proc/${server.child.pid}/status`, 'utf8').match(/VmRSS:\s+(\d+)/)[1] / 1024;
+    const chatter = await startChatter([server.url], group);
+    const live = await stalled.connect();
+    const stream = live.socket.io.engine.transport.ws;
+    stream.pause();
 
-  const senders = await Promise.all([...Array(20)].map(() => loud.connect()));
-  const body = '文'.repeat(4000);
-  await Promise.all(
-    senders.map(async sender => {
-      sender.socket.offAny();
-      for (let n = 0; n < 100; n++) await sender.emit('message:send', { id: randomUUID(), conversationId: hall, body });
-    })
-  );
+    const senders = await Promise.all([...Array(20)].map(() => loud.connect()));
+    const body = '文'.repeat(4000);
+    await Promise.all(
+      senders.map(async sender => {
+        sender.socket.offAny();
+        for (let n = 0; n < 100; n++)
+          await sender.emit('message:send', { id: randomUUID(), conversationId: hall, body });
+      })
+    );
 
-  expect(residentMb()).toBeLessThan(500);
-  stream.resume();
-  await expect.poll(() => live.socket.connected).toBe(false);
-  expect(live.received('message:new').length).toBeLessThan(2000);
-  expect((await stalled.call(conversationRoutes.sync)).conversations).toMatchObject([{ unread: 2000 }]);
-  await chatter.expectNothingLost();
-});
+    expect(residentMb()).toBeLessThan(500);
+    stream.resume();
+    await expect.poll(() => live.socket.connected).toBe(false);
+    expect(live.received('message:new').length).toBeLessThan(2000);
+    expect((await stalled.call(conversationRoutes.sync)).conversations).toMatchObject([
+      { unread: 2000 },
+    ]);
+    await chatter.expectNothingLost();
+  }
+);

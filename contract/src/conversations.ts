@@ -113,7 +113,11 @@ export const conversationRoutes = {
     method: 'GET',
     path: '/sync',
     summary: 'What changed since a mark.',
-    query: z.object({ mark: z.string().max(100).optional() }),
+    query: z.object({
+      mark: z.string().max(100).optional(),
+      /** The highest revision heard live since that mark. A restored backup may have lost it. */
+      heard: z.coerce.number<number>().optional(),
+    }),
     reply: syncReply,
   }),
   openDirect: route({

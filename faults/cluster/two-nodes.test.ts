@@ -30,7 +30,9 @@ const test = base.extend({
 });
 
 test('nodes that start together on an empty database migrate it once', async ({ cluster }) => {
-  const nodes = await cluster.startNodes({ DATABASE_URL: await createDatabase(cluster.postgres.url) });
+  const nodes = await cluster.startNodes({
+    DATABASE_URL: await createDatabase(cluster.postgres.url),
+  });
 
   for (const node of nodes) {
     expect(await cluster.via(node, {}).call(systemRoutes.health)).toEqual({ status: 'ok' });
@@ -41,10 +43,14 @@ test('removal and sign-out on one node hold at once on the other', async ({ clus
   const { members, group } = await addGroupOf(cluster.campus, 3);
   const [owner, removed, stays] = members;
   const [a, b] = await cluster.startNodes();
-  const [removedLive, staysLive] = await Promise.all([removed, stays].map(m => cluster.via(b, m).connect()));
+  const [removedLive, staysLive] = await Promise.all(
+    [removed, stays].map(m => cluster.via(b, m).connect())
+  );
 
   await cluster.via(a, owner).send(group, 'before');
-  await cluster.via(a, owner).call(groupRoutes.removeMember, { params: { id: group, userId: removed.id } });
+  await cluster
+    .via(a, owner)
+    .call(groupRoutes.removeMember, { params: { id: group, userId: removed.id } });
   await cluster.via(b, owner).send(group, 'after');
 
   await staysLive.waitFor('message:new', message => message.body === 'after');
@@ -81,7 +87,8 @@ test('when one node is killed, its members carry on through the other', async ({
 
   await a.stop('SIGKILL');
   // As a load balancer would.
-  for (const { device, member } of chatter.talkers) device.network.server = transportFor(b, member.token);
+  for (const { device, member } of chatter.talkers)
+    device.network.server = transportFor(b, member.token);
 
   await chatter.progress();
   await chatter.expectNothingLost();
@@ -90,7 +97,10 @@ test('when one node is killed, its members carry on through the other', async ({
 test('chat goes on across nodes while Redis restarts', async ({ cluster }) => {
   const group = await addGroupOf(cluster.campus, 4);
   const nodes = await cluster.startNodes();
-  const chatter = await startChatter(nodes.map(node => node.url), group);
+  const chatter = await startChatter(
+    nodes.map(node => node.url),
+    group
+  );
   await chatter.progress();
 
   await cluster.redis.stop();
@@ -104,7 +114,10 @@ test('chat goes on across nodes while Redis restarts', async ({ cluster }) => {
 test('sends wait while PostgreSQL restarts, and nobody is signed out', async ({ cluster }) => {
   const group = await addGroupOf(cluster.campus, 4);
   const nodes = await cluster.startNodes();
-  const chatter = await startChatter(nodes.map(node => node.url), group);
+  const chatter = await startChatter(
+    nodes.map(node => node.url),
+    group
+  );
   await chatter.progress();
 
   cluster.postgres.control('stop');

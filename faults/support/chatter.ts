@@ -5,7 +5,9 @@ import { expect } from 'vitest';
 import { deviceOf } from '@/services/messaging/__tests__/support/campus';
 
 export async function addGroupOf(campus, count) {
-  const members = await Promise.all([...Array(count).keys()].map(n => campus.addMember(`Member ${n}`)));
+  const members = await Promise.all(
+    [...Array(count).keys()].map(n => campus.addMember(`Member ${n}`))
+  );
   return { members, group: await campus.addGroup('Busy', members[0], members) };
 }
 
@@ -28,7 +30,8 @@ export async function startChatter(urls, { members, group }) {
       const talker = { member, device, sent: [], acknowledged: [], delivered: [] };
       device.network.onEvent = (event, payload) => {
         if (event === 'message:new') talker.delivered.push(payload.seq);
-        if (event === 'message:ack' && payload.state === 'sent') talker.acknowledged.push(payload.message);
+        if (event === 'message:ack' && payload.state === 'sent')
+          talker.acknowledged.push(payload.message);
         return payload;
       };
       return talker;
@@ -48,7 +51,9 @@ export async function startChatter(urls, { members, group }) {
     async progress(among = talkers) {
       const before = among.map(talker => talker.acknowledged.length);
       await expect
-        .poll(() => among.every((talker, n) => talker.acknowledged.length > before[n] + 1), { timeout: 90_000 })
+        .poll(() => among.every((talker, n) => talker.acknowledged.length > before[n] + 1), {
+          timeout: 90_000,
+        })
         .toBe(true);
     },
     async expectNothingLost() {
@@ -64,7 +69,9 @@ export async function startChatter(urls, { members, group }) {
         expect(acknowledged.filter(({ seq, body }) => bodyAt(seq) !== body)).toEqual([]);
         expect(delivered.filter((seq, index) => seq <= delivered[index - 1])).toEqual([]);
         await expect.poll(() => device.texts(group).at(-1)).toBe(stored.at(-1).body);
-        expect(device.thread(group).messages.filter(({ seq, body }) => bodyAt(seq) !== body)).toEqual([]);
+        expect(
+          device.thread(group).messages.filter(({ seq, body }) => bodyAt(seq) !== body)
+        ).toEqual([]);
         expect(device.counts(group).red).toBe(stored.length - sent.length);
       }
     },

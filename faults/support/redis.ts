@@ -9,7 +9,9 @@ export async function startRedis() {
   const port = await freePort();
   let child;
   async function start() {
-    child = spawn(findRedis(), ['--port', `${port}`, '--bind', '127.0.0.1', '--save', ''], { cwd: tmpdir() });
+    child = spawn(findRedis(), ['--port', `${port}`, '--bind', '127.0.0.1', '--save', ''], {
+      cwd: tmpdir(),
+    });
     let output = '';
     child.stdout.on('data', text => (output += text));
     await eventually('Redis', () => output.includes('Ready to accept connections'));

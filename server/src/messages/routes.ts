@@ -21,7 +21,7 @@ function serveConversations(serve: Serve, { db, write, snapshot, clock }: Contex
     snapshot(state => readInbox(state, { userId: member.id, since: 0 }, clock.now()))
   );
   serve(conversationRoutes.sync, ({ member, query }) =>
-    snapshot(state => readSync(state, member.id, query.mark, clock.now()))
+    snapshot(state => readSync(state, member.id, query, clock.now()))
   );
   serve(conversationRoutes.openDirect, async ({ member, body }) => {
     const conversationId = await write(tx => openDirect(tx, member, body.userId));

@@ -4,6 +4,11 @@ import { randomUUID } from 'node:crypto';
 import type { Db } from '../db/schema';
 import type { Tx } from '../db/writer';
 
+export interface SyncQuery {
+  mark?: string;
+  heard?: number;
+}
+
 export async function recordServerStart({ db, revision }: Tx): Promise<void> {
   await db.insertInto('server_starts').values({ revision, id: randomUUID() }).execute();
 }
@@ -19,7 +24,10 @@ export async function issueMark(db: Db, revision: number): Promise<string> {
 }
 
 /** The revision that `mark` stands for, or nothing if this database did not reach it that way. */
-export async function honourMark(db: Db, mark: string | undefined): Promise<number | undefined> {
+export async function honourMark(
+  db: Db,
+  { mark, heard = 0 }: SyncQuery
+): Promise<number | undefined> {
   const [, startId, digits] = mark?.match(/^([0-9a-f-]{36})\.(\d{1,15})$/) ?? [];
   if (!startId) return undefined;
   const start = await db
@@ -35,5 +43,7 @@ export async function honourMark(db: Db, mark: string | undefined): Promise<numb
     .where('own.id', '=', startId)
     .executeTakeFirst();
   const revision = Number(digits);
-  return start && revision < (start.nextStart ?? start.current + 1) ? revision : undefined;
+  return start && Math.max(revision, heard) < (start.nextStart ?? start.current + 1)
+    ? revision
+    : undefined;
 }

@@ -6,7 +6,7 @@ import { readInbox } from './inbox';
 import { readEdited } from './inbox-queries';
 import { conversationIdsOf } from './membership';
 import { toMessage } from './message-rows';
-import { honourMark, issueMark } from './sync-mark';
+import { honourMark, issueMark, type SyncQuery } from './sync-mark';
 
 const MESSAGES_PER_SYNC = 600;
 const pageSizeFor = (conversations: number): number =>
@@ -15,10 +15,10 @@ const pageSizeFor = (conversations: number): number =>
 export async function readSync(
   db: Db,
   userId: string,
-  mark: string | undefined,
+  query: SyncQuery,
   now: number
 ): Promise<SyncReply> {
-  const since = await honourMark(db, mark);
+  const since = await honourMark(db, query);
   const full = since === undefined;
   const scope = { userId, since: since ?? 0 };
   const { revision, conversations, latest, pageSize } = await readInbox(
