@@ -7,7 +7,7 @@ import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance, type FastifyReply } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
-import { version } from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 import type { Context } from './context';
 import { currentRevision } from './db/writer';
 import { features } from './features';
@@ -71,7 +71,7 @@ export async function buildApp(ctx: Context, webDir?: string): Promise<FastifyIn
   await app.register(multipart);
   await app.register(swagger, {
     openapi: {
-      info: { title: 'Campus API', version },
+      info: { title: 'Campus API', version: manifest.version },
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
     transform: jsonSchemaTransform,

@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
-import { version } from '../../../package.json';
+import manifest from '../../../package.json' with { type: 'json' };
 import { Refusal } from '../http/refusal';
 import { OperatorError } from '../settings';
 import { backupCommand } from './backup';
@@ -8,7 +8,7 @@ import { serveCommand } from './serve';
 
 const program = new Command('campus')
   .description('Runs and looks after a campus server. Settings come from the environment.')
-  .version(version)
+  .version(manifest.version)
   .addCommand(serveCommand)
   .addCommand(backupCommand);
 
