@@ -31,8 +31,11 @@ export async function buildServer() {
   const { build } = await import('esbuild');
   const { dependencies } = JSON.parse(readFileSync(fromRoot('package.json'), 'utf8'));
   await build({
-    entryPoints: [fromRoot('server/src/cli/main.ts')],
-    outfile: PROGRAM,
+    entryPoints: {
+      campus: fromRoot('server/src/cli/main.ts'),
+      'table-worker': fromRoot('server/src/roster/table-worker.mjs'),
+    },
+    outdir: path.dirname(PROGRAM),
     bundle: true,
     platform: 'node',
     target: 'node20',

@@ -4,12 +4,16 @@ import manifest from '../../../package.json' with { type: 'json' };
 import { Refusal } from '../http/refusal';
 import { OperatorError } from '../settings';
 import { backupCommand } from './backup';
+import { rosterCommand } from './roster';
+import { schoolCommand } from './school';
 import { serveCommand } from './serve';
 
 const program = new Command('campus')
   .description('Runs and looks after a campus server. Settings come from the environment.')
   .version(manifest.version)
   .addCommand(serveCommand)
+  .addCommand(schoolCommand)
+  .addCommand(rosterCommand)
   .addCommand(backupCommand);
 
 try {

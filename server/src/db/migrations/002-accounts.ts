@@ -31,6 +31,7 @@ export const up = (db: Kysely<unknown>): Promise<void> =>
       "reminderEmails" integer not null default 1
     );
     create index users_by_name on users ("schoolId", "displayName", id);
+    create index users_admins on users ("schoolId") where "isAdmin" = 1;
     create index users_suspended on users (id) where status = 'suspended';
 
     create table sessions (

@@ -22,6 +22,10 @@ export const up = (db: Kysely<unknown>): Promise<void> =>
       unique ("schoolId", "memberNo")
     );
 
+    create index roster_entries_suspended on roster_entries ("schoolId", "memberNo")
+      where suspended = 1;
+    create index roster_entries_making_admins on roster_entries ("schoolId") where "makesAdmin" = 1;
+
     create table roster_units (
       id text primary key,
       "schoolId" text not null references schools (id),

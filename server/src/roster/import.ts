@@ -1,0 +1,91 @@
+// Applies a roster file in many short writes. Each leaves its people complete, so after an
+// interruption the same file finishes the job.
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Listing, RosterPreview, Tally } from '@campus/contract/roster';
+import { groupBy } from 'es-toolkit';
+import { anAdminOf } from '../admin/last-admin';
+import { restoreEntries, suspendEntries } from '../admin/standing';
+import type { Context } from '../context';
+import type { Tx } from '../db/writer';
+import { invalid } from '../http/refusal';
+import { addClass, addUnit, readCatalogue } from './catalogue';
+import { planImport, type ImportPlan, type PlanOptions } from './plan';
+import { saveListings } from './save';
+
+export interface ApplyOptions {
+  /** Owns the new classes and organisations. By default, the longest-standing school admin. */
+  ownerId?: string;
+  /** A rest after each write, in which another process gets its turn at SQLite. */
+  pauseMs?: number;
+  onProgress?(done: number, total: number): void;
+}
+
+const WRITE_TARGET_MS = 20;
+const [MIN_BATCH, MAX_BATCH] = [20, 400];
+
+export function describeProblems({ count, examples }: Tally): string {
+  const more = count > examples.length ? [`And ${count - examples.length} more.`] : [];
+  return ['Nothing was imported.', ...examples, ...more].join('\n');
+}
+
+/** Classmates are saved together, so that each group is changed once and not once a person. */
+const byClass = (listings: Listing[]): Listing[] =>
+  Object.values(groupBy(listings, listing => `class ${listing.classes?.[0]}`)).flat();
+
+export async function applyPlan(
+  ctx: Context,
+  { schoolId, preview, newClasses, toSave, toRestore, toSuspend }: ImportPlan,
+  { ownerId, pauseMs, onProgress }: ApplyOptions = {}
+): Promise<void> {
+  if (preview.problems.count) throw invalid(describeProblems(preview.problems));
+  const steps = [preview.newOrgs, newClasses, toSave, toRestore, toSuspend];
+  const total = steps.reduce((sum, items) => sum + items.length, 0);
+  let done = 0;
+
+  /** Sizes each write by how long the last one took. */
+  async function inShortWrites<Item>(
+    items: Item[],
+    work: (tx: Tx, batch: Item[]) => Promise<void>
+  ): Promise<void> {
+    for (let start = 0, size = MIN_BATCH; start < items.length;) {
+      const batch = items.slice(start, (start += size));
+      const tookMs = await ctx.write(async tx => {
+        const began = performance.now();
+        await work(tx, batch);
+        return performance.now() - began;
+      });
+      const fitting = Math.round(size * Math.min(1.5, WRITE_TARGET_MS / tookMs));
+      size = Math.max(MIN_BATCH, Math.min(fitting, MAX_BATCH));
+      done += batch.length;
+      onProgress?.(done, total);
+      if (pauseMs) await sleep(pauseMs);
+    }
+  }
+
+  // The catalogue is read again in these writes, since another import may be adding to it too.
+  await inShortWrites(preview.newOrgs, async (tx, orgs) => {
+    const catalogue = await readCatalogue(tx.db, schoolId);
+    const owner = ownerId ?? (await anAdminOf(tx.db, schoolId));
+    for (const org of orgs) await addUnit(tx, catalogue, org, owner);
+  });
+  await inShortWrites(newClasses, async (tx, names) => {
+    const catalogue = await readCatalogue(tx.db, schoolId);
+    const owner = ownerId ?? (await anAdminOf(tx.db, schoolId));
+    for (const name of names) await addClass(tx, catalogue, name, owner);
+  });
+  const catalogue = await readCatalogue(ctx.db, schoolId);
+  await inShortWrites(byClass(toSave), (tx, listings) => saveListings(tx, catalogue, listings));
+  await inShortWrites(toRestore, (tx, ids) => restoreEntries(tx, schoolId, ids));
+  await inShortWrites(toSuspend, (tx, ids) => suspendEntries(tx, schoolId, ids, 'left'));
+}
+
+export async function importRoster(
+  ctx: Context,
+  schoolId: string,
+  bytes: Uint8Array,
+  options: PlanOptions & ApplyOptions = {}
+): Promise<RosterPreview> {
+  const plan = await planImport(ctx.db, schoolId, bytes, options);
+  await applyPlan(ctx, plan, options);
+  return plan.preview;
+}
