@@ -38,6 +38,7 @@ export const orgSummary = z.object({
   color: z.string(),
   followers: z.number(),
   following: z.boolean(),
+  myRole: openEnum(ORG_ROLES, 'moderator').nullable(),
 });
 export type OrgSummary = z.infer<typeof orgSummary>;
 
@@ -55,7 +56,6 @@ export const org = orgSummary.extend({
   menuLinks: z.array(z.object({ label: z.string(), url: z.string() })),
   /** I am in its forced-follow scope. */
   forced: z.boolean(),
-  myRole: openEnum(ORG_ROLES, 'moderator').nullable(),
   scope: z.string(),
   /** The roster unit's name, when `scope` is one. */
   unitName: z.string().nullable(),
@@ -94,15 +94,22 @@ export const orgCharter = z.object({
 });
 export type OrgCharter = z.infer<typeof orgCharter>;
 
+export const searchQuery = pageQuery.extend({ q: optionalText('The search', 100).default('') });
 const roleParams = z.object({ id, userId: id });
-const search = optionalText('The search', 100).optional();
 
 export const orgRoutes = {
   list: route({
     method: 'GET',
     path: '/orgs',
     summary: "The school's accounts, by kind and then by name.",
-    query: pageQuery.extend({ search }),
+    query: searchQuery,
+    reply: pageOf(orgSummary),
+  }),
+  mine: route({
+    method: 'GET',
+    path: '/me/orgs',
+    summary: 'The accounts in which I hold a role, by kind and then by name.',
+    query: pageQuery,
     reply: pageOf(orgSummary),
   }),
   recommended: route({
@@ -162,7 +169,7 @@ export const orgRoutes = {
     path: '/admin/org-units',
     summary: 'The roster units that an account can be tied to.',
     access: 'admin',
-    query: pageQuery.extend({ search }),
+    query: searchQuery,
     reply: pageOf(z.object({ id: z.string(), name: z.string(), people: z.number() })),
   }),
   create: route({

@@ -1,7 +1,8 @@
 // Campus services, their recommendation, and members' feedback on them.
 import * as z from 'zod';
 import { id, idParams, instant, optionalText, text, webAddress } from './fields';
-import { done, pageOf, pageQuery, route } from './http';
+import { done, pageOf, route } from './http';
+import { searchQuery } from './orgs';
 import { TAG_KINDS } from './people';
 
 export const MAX_SERVICE_TAGS = 8;
@@ -71,10 +72,7 @@ export const serviceRoutes = {
     method: 'GET',
     path: '/services',
     summary: "The school's services by name, or those with one tag.",
-    query: pageQuery.extend({
-      tag: serviceTag.optional(),
-      search: optionalText('The search', 100).optional(),
-    }),
+    query: searchQuery.extend({ tag: serviceTag.optional() }),
     reply: pageOf(service),
   }),
   tags: route({

@@ -31,8 +31,7 @@ async function nextAffected(
     .selectFrom('roster_entries as entry')
     .select('userId')
     .where('userId', '>', after)
-    // As an expression, so that SQLite walks the index of accounts and does not sort the school.
-    .where(eb => eb(eb.fn('trim', ['schoolId']), '=', schoolId))
+    .where('schoolId', '=', schoolId)
     .$if(scope !== WHOLE_SCHOOL, query =>
       query.where(({ exists, selectFrom }) =>
         exists(

@@ -23,11 +23,13 @@ export async function storeRole(
   role: OrgRole | null
 ): Promise<void> {
   const orgId = org.id;
-  await tx.db
+  const previous = await tx.db
     .deleteFrom('org_roles')
     .where('orgId', '=', orgId)
     .where('userId', '=', userId)
-    .execute();
+    .returning('role')
+    .executeTakeFirst();
+  if (!previous && !role) return;
   if (role) await tx.db.insertInto('org_roles').values({ orgId, userId, role }).execute();
   await settleFollows(tx, org.schoolId, [userId], { orgId });
 }

@@ -27,7 +27,7 @@ function noticeText({ name, dueAt }: Offer, now: number): string {
   return `${name} is due in ${days === 1 ? 'a day' : `${days} days`}`;
 }
 
-/** The notices that these members have earned and not had, for one service or for all. */
+/** The notices that these members have earned and not had, in the order of their ids. */
 export async function owedPushes(
   { db, now }: Tx,
   schoolId: string,
@@ -50,6 +50,7 @@ export async function owedPushes(
     .innerJoin('users', 'users.id', 'entry.userId')
     .select(['users.id', 'users.schoolId', 'status', 'grade', 'major', 'stage'])
     .where('entry.userId', 'in', userIds)
+    .orderBy('entry.userId')
     .execute();
   const pushed = await db
     .selectFrom('service_pushes')

@@ -22,6 +22,8 @@ export interface ServiceTables {
     /** The row stays, since deleting a school's worth of feedback would stall other writes. */
     removedAt: number | null;
   };
+  /** An index of `services.serviceTags`. */
+  service_tags: { serviceId: string; tag: string };
   service_feedback: { userId: string; serviceId: string; useful: Flag };
   /** Who has had a service's one notice. */
   service_pushes: { userId: string; serviceId: string };

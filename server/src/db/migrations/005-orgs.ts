@@ -46,5 +46,7 @@ export const up = (db: Kysely<unknown>): Promise<void> =>
       followers integer not null,
       primary key (cohort, "orgId")
     );
+
+    create index roster_entries_by_account on roster_entries ("schoolId", "userId");
     `
   );

@@ -21,6 +21,12 @@ export const up = (db: Kysely<unknown>): Promise<void> =>
     );
     create index services_by_name on services ("schoolId", "nameKey", id);
 
+    create table service_tags (
+      "serviceId" text not null references services (id),
+      tag text not null,
+      primary key ("serviceId", tag)
+    );
+
     create table service_feedback (
       "userId" text not null references users (id),
       "serviceId" text not null references services (id),
