@@ -7,7 +7,7 @@ import type { Viewer } from '../../types';
 
 export const GROUP_ID = '00000000-0000-4000-8000-000000000001';
 
-const emptyGroup: Conversation = {
+export const emptyGroup: Conversation = {
   id: GROUP_ID,
   kind: 'group',
   title: 'Algorithms',
