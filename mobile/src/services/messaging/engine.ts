@@ -73,7 +73,11 @@ export class Engine implements MessagingSession {
     });
     this.cache = new Cache(this.storage, this.replica, this.sync, clock);
     this.connection = new Connection(transport, clock, {
-      onChange: () => (this.connection.connected ? this.catchUp() : this.publisher.changed()),
+      onChange: () => {
+        this.sync.connectionChanged();
+        if (this.connection.connected) this.catchUp();
+        else this.publisher.changed();
+      },
       onEvent: event => this.receive(event),
       onUnreadable: () => this.sync.soon(),
       onUnauthorised: () => listener.onUnauthorised(),

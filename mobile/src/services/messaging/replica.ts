@@ -31,6 +31,8 @@ const messagesIn = ({ highlights, lastMessage }: Conversation): Message[] => [
 export class Replica {
   readonly conversations = new Map<string, CachedConversation>();
   mark: string | undefined;
+  /** The highest revision heard live since the mark. A restored backup may have lost it. */
+  heard = 0;
   /** Rises at each full refresh, after which older replies must be ignored. */
   generation = 0;
   private readonly holds = new Set<{ conversationId: string; range: () => SeqRange }>();
@@ -64,6 +66,7 @@ export class Replica {
     }
     for (const [id, messages] of arrived) this.addMessages(id, messages);
     this.mark = reply.mark;
+    this.heard = 0;
   }
 
   addMessages(conversationId: string, messages: readonly Message[]): void {

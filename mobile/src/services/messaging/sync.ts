@@ -22,6 +22,8 @@ export class Sync {
   private following: Promise<void> | null = null;
   private overtaking: ConversationEvent[] | null = null;
   private failures = 0;
+  /** Until a connection has synced, its events may come from a later server start than the mark. */
+  private connection = { synced: false };
   private stopped = false;
   private readonly alarm: Alarm;
 
@@ -66,6 +68,10 @@ export class Sync {
     if (this.alarm.isSet && this.failures === 0) this.start();
   }
 
+  connectionChanged(): void {
+    this.connection = { synced: false };
+  }
+
   receive(event: ConversationEvent): void {
     this.overtaking?.push(event);
     this.apply(event);
@@ -79,6 +85,8 @@ export class Sync {
   private apply(event: ConversationEvent): void {
     const known = this.replica.conversations.get(event.data.conversationId)?.conversation;
     this.replica.apply(event);
+    if (this.connection.synced)
+      this.replica.heard = Math.max(this.replica.heard, event.data.revision);
     // With a request on its way, this is decided when the event is applied again.
     if (this.overtaking || (known && event.data.revision <= known.revision)) return;
     if (event.name === 'conversation:changed') {
@@ -93,12 +101,13 @@ export class Sync {
     this.alarm.cancel();
     const overtaking: ConversationEvent[] = [];
     const onReply = this.listener.onRequest();
+    const { connection } = this;
     const askedAt = this.clock.now();
     let reply: SyncReply;
     this.overtaking = overtaking;
     try {
       reply = await this.transport.call(conversationRoutes.sync, {
-        query: { mark: this.replica.mark },
+        query: { mark: this.replica.mark, heard: this.replica.heard },
       });
     } catch (error) {
       this.alarm.within(retryDelay(++this.failures, error));
@@ -112,6 +121,7 @@ export class Sync {
     this.failures = 0;
     this.clockOffset = Math.round(reply.serverTime - (askedAt + this.clock.now()) / 2);
     this.replica.applySync(reply);
+    connection.synced = true;
     for (const event of overtaking) {
       if (event.data.revision > reply.revision) this.apply(event);
     }

@@ -140,16 +140,22 @@ test('a clock two hours ahead changes no order, catch-up or countdown', async ({
   );
 });
 
-test('it reconnects by itself after the server restarts', async ({ campus }) => {
+test('it reconnects by itself after the server restarts, with no full refresh', async ({
+  campus,
+}) => {
   const { ann, ben, group } = await classroom(campus);
   const phone = await deviceOf(campus, ben);
+  const { generation } = phone.engine.replica;
+  await ann.send(group, 'brb');
+  await expect.poll(() => phone.texts(group)).toEqual(['brb']);
   await campus.restart(async () => {
     await expect.poll(() => phone.state.connection).toBe('reconnecting');
     await phone.actions.send(group, { text: 'anyone?' });
   });
   await phone.flushed();
   await ann.send(group, 'here');
-  await expect.poll(() => phone.texts(group)).toEqual(['anyone?', 'here']);
+  await expect.poll(() => phone.texts(group)).toEqual(['brb', 'anyone?', 'here']);
+  expect((await phone.settle()).engine.replica.generation).toBe(generation);
 });
 
 test('after a restored backup the cache starts again, and the outbox is kept', async ({
@@ -160,11 +166,12 @@ test('after a restored backup the cache starts again, and the outbox is kept', a
     path.join(campus.env.DATA_DIR!, name)
   );
   await ann.send(group, 'before the backup');
-  await sql`vacuum into ${backup}`.execute(campus.ctx.db);
   const phone = await deviceOf(campus, ben);
+  await sql`vacuum into ${backup}`.execute(campus.ctx.db);
   const timeline = await phone.open(group);
   for (const body of ['lost 1', 'lost 2', 'lost 3']) await ann.send(group, body);
-  await phone.settle();
+  // Its mark is from before the backup, and only live events brought these.
+  await expect.poll(() => phone.texts(group)).toContain('lost 3');
   phone.goOffline();
   await phone.actions.send(group, { text: 'queued' });
   await campus.restart(async () => {

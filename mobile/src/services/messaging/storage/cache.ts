@@ -21,6 +21,7 @@ const INDEX = 'index';
 
 const storedIndex = z.object({
   mark: z.string().optional(),
+  heard: z.number(),
   clockOffset: z.number(),
   revisions: z.record(z.string(), z.number()),
 });
@@ -83,6 +84,7 @@ export class Cache {
       ([id, revision]) => this.replica.conversations.get(id)?.conversation.revision === revision
     );
     if (intact) this.replica.mark = index.mark;
+    this.replica.heard = index.heard;
     this.time.clockOffset = index.clockOffset;
     return intact || this.replica.conversations.size > 0;
   }
@@ -114,10 +116,11 @@ export class Cache {
 
   private async write(): Promise<void> {
     this.alarm.cancel();
-    const { conversations, mark } = this.replica;
+    const { conversations, mark, heard } = this.replica;
     if (mark === undefined && this.unsaved.size === 0) return;
     const index: z.infer<typeof storedIndex> = {
       mark,
+      heard,
       clockOffset: this.time.clockOffset,
       revisions: Object.fromEntries(
         [...conversations].map(([id, cached]) => [id, cached.conversation.revision])
