@@ -1,13 +1,29 @@
 import { MAX_IMAGE_BYTES, MAX_IMAGE_EDGE } from '@campus/contract/uploads';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { addCourse, bubble, button, composer, openConversation, storedMessages, type } from './support/conversation';
+import {
+  addCourse,
+  bubble,
+  button,
+  composer,
+  openConversation,
+  storedMessages,
+  type,
+} from './support/conversation';
 import { expect, test } from './support/fixtures';
 
 const photo = (width: number, height: number): Promise<Buffer> =>
   sharp({
-    create: { width, height, channels: 3, background: '#888', noise: { type: 'gaussian', mean: 128, sigma: 40 } },
-  }).jpeg({ quality: 90 }).toBuffer();
+    create: {
+      width,
+      height,
+      channels: 3,
+      background: '#888',
+      noise: { type: 'gaussian', mean: 128, sigma: 40 },
+    },
+  })
+    .jpeg({ quality: 90 })
+    .toBuffer();
 
 async function pick(page: Page, buffer: Buffer): Promise<void> {
   const chooser = page.waitForEvent('filechooser');
@@ -17,7 +33,10 @@ async function pick(page: Page, buffer: Buffer): Promise<void> {
 
 const attachment = (page: Page) => page.getByRole('img', { name: 'Image to send' });
 
-test('a large photo is compressed, queued offline, delivered, and opens full screen', async ({ campus, openAs }) => {
+test('a large photo is compressed, queued offline, delivered, and opens full screen', async ({
+  campus,
+  openAs,
+}) => {
   const { mei, omar, id } = await addCourse(campus);
   const [page, other] = [await openAs(mei), await openAs(omar)];
   await openConversation(page, id);
@@ -31,7 +50,10 @@ test('a large photo is compressed, queued offline, delivered, and opens full scr
   await type(page, 'The whiteboard');
   await expect(attachment(page)).toBeHidden();
   await expect(bubble(page, 'The whiteboard')).toContainText('Sending');
-  await expect(bubble(page, 'The whiteboard').locator('img')).toHaveJSProperty('naturalWidth', MAX_IMAGE_EDGE);
+  await expect(bubble(page, 'The whiteboard').locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    MAX_IMAGE_EDGE
+  );
 
   const upload = page.waitForRequest('**/api/uploads');
   await page.context().setOffline(false);
@@ -39,12 +61,18 @@ test('a large photo is compressed, queued offline, delivered, and opens full scr
   expect(Number(size)).toBeLessThan(MAX_IMAGE_BYTES + 1000);
 
   await button(other, 'View photo').click();
-  await expect(other.getByRole('dialog').locator('img')).toHaveJSProperty('naturalWidth', MAX_IMAGE_EDGE);
+  await expect(other.getByRole('dialog').locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    MAX_IMAGE_EDGE
+  );
   await other.keyboard.press('Escape');
   await expect(other.getByRole('dialog')).toBeHidden();
 });
 
-test('a refused upload keeps the text and the image, to retry or discard', async ({ campus, openAs }) => {
+test('a refused upload keeps the text and the image, to retry or discard', async ({
+  campus,
+  openAs,
+}) => {
   const { mei, id } = await addCourse(campus);
   const page = await openAs(mei);
   await openConversation(page, id);
@@ -67,10 +95,15 @@ test('a refused upload keeps the text and the image, to retry or discard', async
   await page.reload();
   await button(page, 'Retry').click();
   await expect(page.getByRole('article', { name: /Sent$/ })).toBeVisible();
-  expect(await storedMessages(mei, id)).toMatchObject([{ body: 'My notes', imageUrl: expect.any(String) }]);
+  expect(await storedMessages(mei, id)).toMatchObject([
+    { body: 'My notes', imageUrl: expect.any(String) },
+  ]);
 });
 
-test('a file that is no image is refused, and a picked one stays in the draft', async ({ campus, openAs }) => {
+test('a file that is no image is refused, and a picked one stays in the draft', async ({
+  campus,
+  openAs,
+}) => {
   const { mei, id } = await addCourse(campus);
   const page = await openAs(mei);
   await openConversation(page, id);

@@ -3,12 +3,26 @@ import { messageRoutes } from '@campus/contract/messages';
 import { HOUR, MINUTE } from '@campus/contract/time';
 import { removeMembers } from '../server/src/messages/membership';
 import {
-  addCourse, bubble, button, chooseFromMenu, composer, linger, markAllRead, onServer, openConversation,
-  sendMany, setInBackground, storedMessages, type,
+  addCourse,
+  bubble,
+  button,
+  chooseFromMenu,
+  composer,
+  linger,
+  markAllRead,
+  onServer,
+  openConversation,
+  sendMany,
+  setInBackground,
+  storedMessages,
+  type,
 } from './support/conversation';
 import { expect, expectAccessible, test } from './support/fixtures';
 
-test('a tracked message that 12 of 30 open shows 12/30, and Read detail lists 18 unread', async ({ campus, openAs }) => {
+test('a tracked message that 12 of 30 open shows 12/30, and Read detail lists 18 unread', async ({
+  campus,
+  openAs,
+}) => {
   const teacher = await campus.addMember('Grace Hall', { role: 'staff' });
   const students = [];
   for (let n = 10; n < 40; n++) students.push(await campus.addMember(`Student ${n}`));
@@ -43,8 +57,14 @@ test('a tracked message that 12 of 30 open shows 12/30, and Read detail lists 18
   await expect(reader.getByText("You can't open this")).toBeVisible();
 });
 
-for (const [clock, ahead] of [['right', 0], ['two hours ahead', 2 * HOUR]] as const) {
-  test(`ten minutes after a reminder, Remind is disabled with a countdown (phone clock ${clock})`, async ({ campus, openAs }) => {
+for (const [clock, ahead] of [
+  ['right', 0],
+  ['two hours ahead', 2 * HOUR],
+] as const) {
+  test(`ten minutes after a reminder, Remind is disabled with a countdown (phone clock ${clock})`, async ({
+    campus,
+    openAs,
+  }) => {
     const { teacher, id } = await addCourse(campus);
     const message = await teacher.send(id, 'Hand in the form', { tracked: true });
     const page = await openAs(teacher);
@@ -66,7 +86,10 @@ for (const [clock, ahead] of [['right', 0], ['two hours ahead', 2 * HOUR]] as co
   });
 }
 
-test('a tracked message gets no receipt in the background or under a sheet', async ({ campus, openAs }) => {
+test('a tracked message gets no receipt in the background or under a sheet', async ({
+  campus,
+  openAs,
+}) => {
   const { teacher, mei, omar, id } = await addCourse(campus);
   await sendMany(omar, id, 'line', 30);
   await markAllRead(mei, id);
@@ -95,7 +118,10 @@ test('a tracked message gets no receipt in the background or under a sheet', asy
   await expect(button(page, /^\d+ new$/)).toBeVisible();
 });
 
-test('of five unread notices, those that never came into view stay unread', async ({ campus, openAs }) => {
+test('of five unread notices, those that never came into view stay unread', async ({
+  campus,
+  openAs,
+}) => {
   const editor = await campus.addMember('Erin Park', { role: 'staff' });
   const mei = await campus.addMember('Mei Lin');
   const id = await campus.addChannel('Library', editor, [mei]);
@@ -104,7 +130,10 @@ test('of five unread notices, those that never came into view stay unread', asyn
     await editor.send(id, `Notice ${n}${details}`, { kind: 'app', pin: n === 5 ? {} : undefined });
   }
   const page = await openAs(mei);
-  await page.getByText(/^Notice 5/).first().click();
+  await page
+    .getByText(/^Notice 5/)
+    .first()
+    .click();
 
   // Each card is more than twice as tall as the screen.
   await expect.poll(async () => (await onServer(mei, id))?.unread).toBe(4);
@@ -113,7 +142,10 @@ test('of five unread notices, those that never came into view stay unread', asyn
   await expect(composer(page)).toBeHidden();
 });
 
-test('an editor sends a pinned notice; a reader keeps it; a school admin takes it down', async ({ campus, openAs }) => {
+test('an editor sends a pinned notice; a reader keeps it; a school admin takes it down', async ({
+  campus,
+  openAs,
+}) => {
   const editor = await campus.addMember('Erin Park', { role: 'staff' });
   const admin = await campus.addMember('Ada Stone', { role: 'staff', isAdmin: true });
   const mei = await campus.addMember('Mei Lin');
@@ -147,7 +179,10 @@ test('an editor sends a pinned notice; a reader keeps it; a school admin takes i
   await expect(bubble(reader, 'message deleted')).toBeVisible();
 });
 
-test('Tracked and pinned finds a message again, with its live read/total', async ({ campus, openAs }) => {
+test('Tracked and pinned finds a message again, with its live read/total', async ({
+  campus,
+  openAs,
+}) => {
   const { teacher, mei, omar, id } = await addCourse(campus);
   const tracked = await teacher.send(id, 'Bring your student card', { tracked: true });
   await sendMany(omar, id, 'line', 200);
@@ -170,7 +205,10 @@ test('Tracked and pinned finds a message again, with its live read/total', async
   await expect(bubble(page, tracked.body)).toBeInViewport({ ratio: 1 });
 });
 
-test('says so when I am removed from a conversation, or it does not exist', async ({ campus, openAs }) => {
+test('says so when I am removed from a conversation, or it does not exist', async ({
+  campus,
+  openAs,
+}) => {
   const { mei, omar, id } = await addCourse(campus);
   await omar.send(id, 'Hello');
   const page = await openAs(mei);

@@ -1,11 +1,22 @@
 import { HOUR } from '@campus/contract/time';
 import {
-  addCourse, bubble, button, chooseFromMenu, composer, linger, messagesInView, openConversation,
-  storedMessages, type,
+  addCourse,
+  bubble,
+  button,
+  chooseFromMenu,
+  composer,
+  linger,
+  messagesInView,
+  openConversation,
+  storedMessages,
+  type,
 } from './support/conversation';
 import { expect, signIn, test } from './support/fixtures';
 
-test('two messages sent offline go out in order on reconnecting, and each shows once', async ({ campus, openAs }) => {
+test('two messages sent offline go out in order on reconnecting, and each shows once', async ({
+  campus,
+  openAs,
+}) => {
   const { mei, omar, id } = await addCourse(campus);
   const [page, other] = [await openAs(mei), await openAs(omar)];
   await openConversation(page, id);
@@ -27,7 +38,10 @@ test('two messages sent offline go out in order on reconnecting, and each shows 
   }
 });
 
-test('a message deleted two hours after sending shows as deleted for everyone', async ({ campus, openAs }) => {
+test('a message deleted two hours after sending shows as deleted for everyone', async ({
+  campus,
+  openAs,
+}) => {
   const { mei, omar, id } = await addCourse(campus);
   await mei.send(id, 'From yesterday');
   campus.advanceClock(23 * HOUR);
@@ -37,7 +51,10 @@ test('a message deleted two hours after sending shows as deleted for everyone', 
   await openConversation(page, id);
   await openConversation(other, id);
 
-  for (const [viewer, text] of [[page, 'From yesterday'], [other, 'Wrong group, sorry']] as const) {
+  for (const [viewer, text] of [
+    [page, 'From yesterday'],
+    [other, 'Wrong group, sorry'],
+  ] as const) {
     await bubble(viewer, text).click({ button: 'right' });
     await expect(button(viewer, 'Copy text')).toBeVisible();
     await expect(button(viewer, 'Delete')).toBeHidden();
@@ -52,7 +69,10 @@ test('a message deleted two hours after sending shows as deleted for everyone', 
   }
 });
 
-test('Enter sends, but not with Shift or during input-method composition', async ({ campus, openAs }) => {
+test('Enter sends, but not with Shift or during input-method composition', async ({
+  campus,
+  openAs,
+}) => {
   const { mei, id } = await addCourse(campus);
   const page = await openAs(mei);
   await openConversation(page, id);
@@ -60,26 +80,45 @@ test('Enter sends, but not with Shift or during input-method composition', async
   await page.keyboard.press('Shift+Enter');
 
   const browser = await page.context().newCDPSession(page);
-  await browser.send('Input.imeSetComposition', { text: 'nihao', selectionStart: 5, selectionEnd: 5 });
-  await browser.send('Input.dispatchKeyEvent', { type: 'rawKeyDown', key: 'Enter', windowsVirtualKeyCode: 13 });
+  await browser.send('Input.imeSetComposition', {
+    text: 'nihao',
+    selectionStart: 5,
+    selectionEnd: 5,
+  });
+  await browser.send('Input.dispatchKeyEvent', {
+    type: 'rawKeyDown',
+    key: 'Enter',
+    windowsVirtualKeyCode: 13,
+  });
   await browser.send('Input.insertText', { text: '你好' });
   // Safari sends this after the composition has ended.
-  await browser.send('Input.dispatchKeyEvent', { type: 'rawKeyDown', key: 'Enter', windowsVirtualKeyCode: 229 });
+  await browser.send('Input.dispatchKeyEvent', {
+    type: 'rawKeyDown',
+    key: 'Enter',
+    windowsVirtualKeyCode: 229,
+  });
   await linger(page);
   await expect(composer(page)).toHaveValue('one\n你好');
 
   await page.keyboard.press('Enter');
-  await expect.poll(async () => (await storedMessages(mei, id)).map(it => it.body)).toEqual(['one\n你好']);
+  await expect
+    .poll(async () => (await storedMessages(mei, id)).map(it => it.body))
+    .toEqual(['one\n你好']);
   await expect(composer(page)).toBeFocused();
 });
 
-test('text past the limit is kept, and the composer says how much to remove', async ({ campus, openAs }) => {
+test('text past the limit is kept, and the composer says how much to remove', async ({
+  campus,
+  openAs,
+}) => {
   const { mei, id } = await addCourse(campus);
   const page = await openAs(mei);
   await openConversation(page, id);
   await composer(page).fill('x'.repeat(4002));
   await page.keyboard.press('Enter');
-  await expect(page.getByText('A message can have at most 4,000 characters. Remove 2.')).toBeVisible();
+  await expect(
+    page.getByText('A message can have at most 4,000 characters. Remove 2.')
+  ).toBeVisible();
   await expect(button(page, 'Send')).toBeDisabled();
   await expect(composer(page)).toHaveValue('x'.repeat(4002));
 
@@ -87,13 +126,19 @@ test('text past the limit is kept, and the composer says how much to remove', as
   await expect(page.getByRole('article', { name: /Sent$/ })).toBeVisible();
 });
 
-test('web links can be followed, markup stays text, and a message can be copied', async ({ campus, openAs }) => {
+test('web links can be followed, markup stays text, and a message can be copied', async ({
+  campus,
+  openAs,
+}) => {
   const { mei, omar, id } = await addCourse(campus);
   const text = '<b>See</b> https://example.edu/notes?week=3, main.py or javascript:alert(1)';
   await omar.send(id, text);
   const page = await openAs(mei, { permissions: ['clipboard-read', 'clipboard-write'] });
   await openConversation(page, id);
-  await expect(bubble(page, text).getByRole('link')).toHaveAttribute('href', 'https://example.edu/notes?week=3');
+  await expect(bubble(page, text).getByRole('link')).toHaveAttribute(
+    'href',
+    'https://example.edu/notes?week=3'
+  );
 
   await bubble(page, text).click({ delay: 900, position: { x: 6, y: 6 } });
   await button(page, 'Copy text').click();
@@ -134,11 +179,16 @@ test('two tabs neither lose nor double what was queued in each', async ({ campus
   expect(stored.sort()).toEqual(['from the first', 'from the second']);
 });
 
-test("after A signs out, B sees neither A's draft nor A's queued message", async ({ campus, openAs }) => {
+test("after A signs out, B sees neither A's draft nor A's queued message", async ({
+  campus,
+  openAs,
+}) => {
   const { mei, omar, id } = await addCourse(campus);
   const page = await openAs(mei);
   let reachable = false;
-  await page.routeWebSocket(/socket\.io/, socket => (reachable ? socket.connectToServer() : socket.close()));
+  await page.routeWebSocket(/socket\.io/, socket =>
+    reachable ? socket.connectToServer() : socket.close()
+  );
   await openConversation(page, id);
   await type(page, 'Private and queued');
   await expect(bubble(page, 'Private and queued')).toContainText('Sending');
@@ -147,7 +197,10 @@ test("after A signs out, B sees neither A's draft nor A's queued message", async
   await button(page, 'Back').click();
   await page.getByRole('tab', { name: /^Me$/ }).click();
   await button(page, 'Sign out').click();
-  await page.getByRole('dialog').getByRole('button', { name: /Sign out/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Sign out/ })
+    .click();
   await expect(button(page, 'Sign in')).toBeVisible();
   reachable = true;
   await signIn(page, omar.email);
@@ -157,6 +210,8 @@ test("after A signs out, B sees neither A's draft nor A's queued message", async
   await expect(composer(page)).toHaveValue('');
   await type(page, 'Hello from Omar');
   await expect(page.getByRole('article', { name: /Sent$/ })).toBeVisible();
-  expect((await storedMessages(omar, id)).map(message => message.body)).toEqual(['Hello from Omar']);
+  expect((await storedMessages(omar, id)).map(message => message.body)).toEqual([
+    'Hello from Omar',
+  ]);
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Private');
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, Text } from 'react-native';
-import { openLink, partsOf } from './text-links';
+import { openLink } from './open-link';
+import { partsOf } from './text-links';
 
 interface Props {
   text: string;

@@ -11,7 +11,8 @@ import { messaging } from '@/store/messaging.store';
 import PinSheet from '../PinSheet';
 import { imageOf, isDeleted } from './message-host';
 import { askToDelete, askToDiscard } from './removal';
-import { openLink, partsOf } from './text-links';
+import { openLink } from './open-link';
+import { partsOf } from './text-links';
 
 interface Props {
   /** The menu is closed while there is none. */

@@ -4,6 +4,7 @@ import { clockTime } from '@/lib/time';
 import type { TimelineEntry } from '@/services/messaging/types';
 import { summaryOf } from '@/services/messaging/views/text';
 import { opacity } from '@/theme';
+import MenuButton from './MenuButton';
 import { imageOf, isDeleted } from './message-host';
 import { DELIVERY } from './Stamp';
 
@@ -31,7 +32,7 @@ function labelOf(entry: TimelineEntry): string {
     .join(', ');
 }
 
-/** A bubble or card, whose menu opens by long press, right click, Enter or screen reader. */
+/** A bubble or card, whose menu opens by long press, right click, keyboard or screen reader. */
 export default function MessageSurface({ entry, onMenu, style, children }: Props): ReactNode {
   function onContextMenu(event: SyntheticEvent): void {
     // The browser's own menu is the useful one on a link or on selected text.
@@ -40,26 +41,28 @@ export default function MessageSurface({ entry, onMenu, style, children }: Props
     onMenu();
   }
 
-  function onKeyDown(event: SyntheticEvent & { key: string }): void {
-    if (event.target !== event.currentTarget || !['Enter', ' '].includes(event.key)) return;
-    event.preventDefault();
-    onMenu();
-  }
-
   const hasMenu = !isDeleted(entry);
   const menuProps =
     Platform.OS === 'web'
-      ? { onContextMenu, onKeyDown }
+      ? { onContextMenu }
       : { accessibilityActions: MENU_ACTIONS, onAccessibilityAction: onMenu };
   return (
     <Pressable
       role="article"
       aria-label={labelOf(entry)}
+      tabIndex={Platform.OS === 'web' ? -1 : undefined}
       delayLongPress={LONG_PRESS_MS}
       style={({ pressed }) => [style, styles.surface, pressed && hasMenu && styles.pressed]}
       {...(hasMenu && { ...menuProps, onLongPress: onMenu })}
     >
-      {children}
+      {state => (
+        <>
+          {children}
+          {hasMenu && Platform.OS === 'web' && (
+            <MenuButton entry={entry} offered={'hovered' in state && !!state.hovered} onPress={onMenu} />
+          )}
+        </>
+      )}
     </Pressable>
   );
 }

@@ -1,6 +1,4 @@
 import { find } from 'linkifyjs';
-import { Linking } from 'react-native';
-import { toast } from '@/store/feedback.store';
 
 export interface TextPart {
   text: string;
@@ -25,8 +23,4 @@ export function partsOf(text: string): TextPart[] {
     from = end;
   }
   return [...parts, { text: text.slice(from) }].filter(part => part.text !== '');
-}
-
-export function openLink(href: string): void {
-  Linking.openURL(href).catch(() => toast('That link could not be opened.', 'error'));
 }

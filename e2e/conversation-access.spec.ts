@@ -1,0 +1,88 @@
+import type { Page } from '@playwright/test';
+import {
+  addCourse, bubble, button, composer, linger, openConversation, sendMany,
+} from './support/conversation';
+import { expect, expectAccessible, test } from './support/fixtures';
+
+/** What a phone's text size setting does: the type grows, and the screen does not. */
+async function scaleText(page: Page, factor: number): Promise<void> {
+  const rules = Array.from({ length: 40 }, (_, size) =>
+    ['font-size', 'line-height'].map(
+      name => `[style*="${name}: ${size}px"] { ${name}: ${size * factor}px !important }`
+    )
+  );
+  const field = `textarea { font-size: ${16 * factor}px !important }`;
+  await page.addStyleTag({ content: [...rules.flat(), field].join('\n') });
+}
+
+async function expectUsable(page: Page): Promise<void> {
+  await expectAccessible(page);
+  const offScreen = await page.locator('article, button, textarea, [role=tab]').evaluateAll(all =>
+    all
+      .filter(it => it.getBoundingClientRect().left < 0 || it.getBoundingClientRect().right > innerWidth)
+      .map(it => it.ariaLabel ?? it.textContent)
+  );
+  expect(offScreen).toEqual([]);
+}
+
+for (const [name, viewport, factor] of [
+  ['320 wide', { width: 320, height: 568 }, 1],
+  ['200% text', { width: 390, height: 844 }, 2],
+] as const) {
+  test(`a conversation, Read detail and a channel work at ${name}`, async ({ campus, openAs }) => {
+    const { teacher, mei, omar, id } = await addCourse(campus);
+    const channel = await campus.addChannel('College of Computer Science', teacher, [mei]);
+    await teacher.send(channel, 'Registration closes on Friday', { kind: 'app', pin: {} });
+    await omar.send(id, `https://example.edu/${'long'.repeat(20)}`);
+    const page = await openAs(teacher, { viewport });
+    await openConversation(page, id);
+    await scaleText(page, factor);
+
+    await button(page, 'Track reading').click();
+    await composer(page).fill('Bring your student card');
+    await button(page, 'Send').click();
+    await expect(button(page, /^0\/2 read/)).toBeInViewport({ ratio: 1 });
+    await expectUsable(page);
+    await bubble(page, 'Bring your student card').click({ button: 'right' });
+    await expect(button(page, 'Delete')).toBeInViewport();
+    await expectUsable(page);
+    await button(page, 'Read detail').click();
+    await expect(button(page, 'Remind 2 people')).toBeInViewport({ ratio: 1 });
+    await expectUsable(page);
+
+    await openConversation(page, channel);
+    await scaleText(page, factor);
+    await button(page, 'Pin').click();
+    await expect(bubble(page, 'Registration closes on Friday')).toBeInViewport({ ratio: 1 });
+    await expectUsable(page);
+  });
+}
+
+test('the keyboard alone sends, walks the messages in order, and uses their menus', async ({ campus, openAs }) => {
+  const { teacher, id } = await addCourse(campus);
+  await sendMany(teacher, id, 'line', 80);
+  const page = await openAs(teacher);
+  await openConversation(page, id);
+  await linger(page);
+  const focusedMessage = page.getByRole('article').filter({ has: page.locator(':focus') });
+
+  await composer(page).focus();
+  await page.keyboard.type('line 81');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('article', { name: /line 81.*Sent$/ })).toBeVisible();
+  await linger(page);
+  for (const control of ['Add image', 'Track reading']) {
+    await page.keyboard.press('Shift+Tab');
+    await expect(button(page, control)).toBeFocused();
+  }
+  for (let n = 81; n >= 20; n--) {
+    await page.keyboard.press('Shift+Tab', { delay: 50 });
+    await expect(focusedMessage).toHaveAccessibleName(new RegExp(`line ${n},`));
+    await expect(focusedMessage).toBeInViewport();
+  }
+
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('dialog')).toContainText('line 20');
+  await page.keyboard.press('Escape');
+  await expect(focusedMessage).toHaveAccessibleName(/line 20,/);
+});
