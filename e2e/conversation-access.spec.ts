@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
 import {
-  addCourse, bubble, button, composer, linger, openConversation, sendMany,
+  addCourse,
+  bubble,
+  button,
+  composer,
+  linger,
+  openConversation,
+  sendMany,
 } from './support/conversation';
 import { expect, expectAccessible, test } from './support/fixtures';
 
@@ -17,11 +23,15 @@ async function scaleText(page: Page, factor: number): Promise<void> {
 
 async function expectUsable(page: Page): Promise<void> {
   await expectAccessible(page);
-  const offScreen = await page.locator('article, button, textarea, [role=tab]').evaluateAll(all =>
-    all
-      .filter(it => it.getBoundingClientRect().left < 0 || it.getBoundingClientRect().right > innerWidth)
-      .map(it => it.ariaLabel ?? it.textContent)
-  );
+  const offScreen = await page
+    .locator('article, button, textarea, [role=tab]')
+    .evaluateAll(all =>
+      all
+        .filter(
+          it => it.getBoundingClientRect().left < 0 || it.getBoundingClientRect().right > innerWidth
+        )
+        .map(it => it.ariaLabel ?? it.textContent)
+    );
   expect(offScreen).toEqual([]);
 }
 
@@ -58,7 +68,10 @@ for (const [name, viewport, factor] of [
   });
 }
 
-test('the keyboard alone sends, walks the messages in order, and uses their menus', async ({ campus, openAs }) => {
+test('the keyboard alone sends, walks the messages in order, and uses their menus', async ({
+  campus,
+  openAs,
+}) => {
   const { teacher, id } = await addCourse(campus);
   await sendMany(teacher, id, 'line', 80);
   const page = await openAs(teacher);

@@ -44,14 +44,35 @@ const message = (more: Partial<Message>): Message => ({
 
 function serveConversation(only: Message, more: Partial<Conversation> = {}) {
   const conversation: Conversation = {
-    id: ID, kind: 'group', title: 'Algorithms', revision: 1, createdAt: 0, peer: null,
-    groupType: 'course', org: null, memberCount: 31, role: 'member', pinned: false, mutedUntil: null,
-    lastSeq: 1, joinedSeq: 0, readSeq: 1, uncounted: [], unread: 0, highlights: [], lastMessage: only,
+    id: ID,
+    kind: 'group',
+    title: 'Algorithms',
+    revision: 1,
+    createdAt: 0,
+    peer: null,
+    groupType: 'course',
+    org: null,
+    memberCount: 31,
+    role: 'member',
+    pinned: false,
+    mutedUntil: null,
+    lastSeq: 1,
+    joinedSeq: 0,
+    readSeq: 1,
+    uncounted: [],
+    unread: 0,
+    highlights: [],
+    lastMessage: only,
     ...more,
   };
   serve(conversationRoutes.sync, () => ({
-    mark: '1', revision: 1, full: false, serverTime: Date.now(),
-    conversationIds: [ID], conversations: [conversation], messages: [only],
+    mark: '1',
+    revision: 1,
+    full: false,
+    serverTime: Date.now(),
+    conversationIds: [ID],
+    conversations: [conversation],
+    messages: [only],
   }));
 }
 
@@ -124,7 +145,12 @@ test('a reader of a channel has no composer, and follows a notice to its service
 
 describe('Read detail', () => {
   const person = (displayName: string, readAt: number | null) => ({
-    id: displayName, displayName, avatarUrl: null, role: 'student', readAt, remindedAt: null,
+    id: displayName,
+    displayName,
+    avatarUrl: null,
+    role: 'student',
+    readAt,
+    remindedAt: null,
   });
 
   function openDetail(remindedAt?: number) {

@@ -5,11 +5,9 @@ import { discardImage, pickImages } from '@/services/image.service';
 import type { Composition, Draft } from '@/services/messaging/types';
 import { messaging } from '@/store/messaging.store';
 
-type FullDraft = Draft & { imageUri?: string };
-
 interface Composing {
-  draft: FullDraft;
-  change: (change: Partial<FullDraft>) => void;
+  draft: Draft;
+  change: (change: Partial<Draft>) => void;
   /** Why the last pick or send did not work. */
   error: string | undefined;
   picking: boolean;
@@ -25,12 +23,12 @@ export function useComposition(conversationId: string): Composing {
   const [picking, setPicking] = useState(false);
   const sending = useRef(false);
   // Typing goes on while an image is compressed or a message is stored.
-  const latest = useRef<FullDraft>(draft);
+  const latest = useRef(draft);
   useEffect(() => {
     latest.current = draft;
   }, [draft]);
 
-  function change(made: Partial<FullDraft>): void {
+  function change(made: Partial<Draft>): void {
     latest.current = { ...latest.current, ...made };
     save(latest.current);
     setError(undefined);

@@ -21,7 +21,7 @@ export default function MenuButton({ entry, offered, onPress }: Props): ReactNod
   return (
     <Touchable
       aria-label="Message options"
-      
+
       onPress={onPress}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}

@@ -59,7 +59,11 @@ export default function MessageSurface({ entry, onMenu, style, children }: Props
         <>
           {children}
           {hasMenu && Platform.OS === 'web' && (
-            <MenuButton entry={entry} offered={'hovered' in state && !!state.hovered} onPress={onMenu} />
+            <MenuButton
+              entry={entry}
+              offered={'hovered' in state && !!state.hovered}
+              onPress={onMenu}
+            />
           )}
         </>
       )}
