@@ -8,16 +8,33 @@ import {
 } from './conversations';
 import { id, idParams, openEnum, optionalText, text } from './fields';
 import { done, pageOf, pageQuery, route } from './http';
-import { person, type MemberRole } from './people';
+import { MEMBER_ROLES, person, type MemberRole } from './people';
 
 export const GROUP_IS_FULL = `A group can have at most ${MAX_GROUP_MEMBERS.toLocaleString('en')} members.`;
 
 export const creatableTypes = (role: MemberRole): readonly GroupType[] =>
   role === 'staff' ? ['course', 'class', 'office', 'custom'] : ['course', 'custom'];
 
+/** Who may see the roster's classes, and add people by class or by member number. */
+export const worksWithRoster = (member: { role: MemberRole; isAdmin: boolean }): boolean =>
+  member.role === 'staff' || member.isAdmin;
+
+const MAX_NAMED = 10;
+
+/** "A, B, C and 12 more". */
+export function nameSome(names: string[]): string {
+  const rest = names.length - MAX_NAMED;
+  return names.slice(0, MAX_NAMED).join(', ') + (rest > 0 ? ` and ${rest} more` : '');
+}
+
 /** Reads a list as it is pasted from a spreadsheet, a document or a chat. Leading zeros stay. */
 export const splitMemberNumbers = (pasted: string): string[] => [
-  ...new Set(pasted.normalize('NFKC').match(/[^\s,;|、。"'“”‘’\u200b-\u200f\u202a-\u202e]+/g)),
+  ...new Set(
+    pasted
+      .normalize('NFKC')
+      .toUpperCase()
+      .match(/[^\s,;|、。"'“”‘’\u200b-\u200f\u202a-\u202e]+/g)
+  ),
 ];
 
 /** The code in a join link, wherever the link sits in the text. */
@@ -84,7 +101,10 @@ export const groupName = text('The name', 40).refine(
   name => !/[\r\n]/.test(name),
   'The name must be one line.'
 );
-const memberNos = z.array(text('A member number', 200)).max(MAX_GROUP_MEMBERS, GROUP_IS_FULL);
+// Wider than a real number, so that a stray word in a pasted list is named and fails nothing.
+const memberNos = z
+  .array(text('A member number', 200).normalize('NFKC').toUpperCase())
+  .max(MAX_GROUP_MEMBERS, GROUP_IS_FULL);
 
 /** Whom to add. Only staff can name classes and member numbers. */
 export const additions = z.object({
@@ -111,7 +131,9 @@ export const peopleRoutes = {
     method: 'GET',
     path: '/people',
     summary: 'Verified members of my school, by any part of the name.',
-    query: searchQuery,
+    query: searchQuery.extend({
+      role: z.enum(MEMBER_ROLES, 'The role is "student" or "staff".').optional(),
+    }),
     reply: pageOf(listedPerson),
   }),
   classes: route({

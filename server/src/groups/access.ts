@@ -1,6 +1,6 @@
 // Who may see a group, and what each of them may do in it.
 import type { ConversationRole, GroupType } from '@campus/contract/conversations';
-import type { GroupRights, GroupSummary } from '@campus/contract/groups';
+import { worksWithRoster, type GroupRights, type GroupSummary } from '@campus/contract/groups';
 import { sql } from 'kysely';
 import type { Member } from '../accounts/sessions';
 import type { Db } from '../db/schema';
@@ -58,9 +58,6 @@ export async function hasOthers(
     .executeTakeFirst();
   return other !== undefined;
 }
-
-export const worksWithRoster = (member: Member): boolean =>
-  member.role === 'staff' || member.isAdmin;
 
 export function requireRosterAccess(member: Member, action: string): void {
   if (!worksWithRoster(member)) throw forbidden(`Only staff can ${action}.`);

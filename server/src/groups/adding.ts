@@ -1,6 +1,11 @@
 // Puts people into a group: at once if they have verified, and otherwise by holding a place.
 import { MAX_GROUP_MEMBERS } from '@campus/contract/conversations';
-import { GROUP_IS_FULL, type Additions, type GroupSummary } from '@campus/contract/groups';
+import {
+  GROUP_IS_FULL,
+  nameSome,
+  type Additions,
+  type GroupSummary,
+} from '@campus/contract/groups';
 import { partition, uniq } from 'es-toolkit';
 import type { Member } from '../accounts/sessions';
 import type { Db } from '../db/schema';
@@ -8,8 +13,8 @@ import { chunksOf } from '../db/values';
 import type { Tx } from '../db/writer';
 import { forbidden, invalid } from '../http/refusal';
 import { addMembers, conversationIdsOf } from '../messages/membership';
-import { findCandidates, nameSome, type Candidate } from './candidates';
-import { addPlaces, dropPlaces, selectClassPlaces } from './places';
+import { findCandidates, type Candidate } from './candidates';
+import { addPlaces, dropPlaces, classPlacesOf } from './places';
 
 export interface Added {
   joined: number;
@@ -57,9 +62,7 @@ async function leaveFormerClasses(tx: Tx, member: Member, students: Candidate[])
   const own = new Set(await conversationIdsOf(tx.db, member.id));
   for (const chunk of chunksOf(students)) {
     const names = new Map(chunk.map(student => [student.entryId, student.realName]));
-    const former = await selectClassPlaces(tx.db)
-      .where('entryId', 'in', [...names.keys()])
-      .execute();
+    const former = await classPlacesOf(tx.db, [...names.keys()]);
     const barred = member.isAdmin ? [] : former.filter(place => !own.has(place.conversationId));
     if (barred.length) {
       const who = uniq(barred.map(place => `${names.get(place.entryId)} (${place.title})`));

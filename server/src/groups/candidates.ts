@@ -1,9 +1,10 @@
 // Turns "these people, these classes, these member numbers" into roster entries.
-import type { Additions } from '@campus/contract/groups';
+import { nameSome, type Additions } from '@campus/contract/groups';
 import type { MemberRole } from '@campus/contract/people';
 import { partition, uniq, uniqBy } from 'es-toolkit';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Member } from '../accounts/sessions';
-import type { Db } from '../db/schema';
+import type { Db, Tables } from '../db/schema';
 import { chunksOf } from '../db/values';
 import { invalid, notFound } from '../http/refusal';
 import { requireRosterAccess } from './access';
@@ -15,20 +16,11 @@ export interface Candidate {
   role: MemberRole;
 }
 
-const MAX_NAMED = 10;
-
-/** "A, B, C and 12 more", for a refusal. */
-export function nameSome(names: string[]): string {
-  const rest = names.length - MAX_NAMED;
-  return names.slice(0, MAX_NAMED).join(', ') + (rest > 0 ? ` and ${rest} more` : '');
-}
-
-const selectCandidates = (db: Db) =>
+const selectCandidates = (db: Db): SelectQueryBuilder<Tables, 'roster_entries', Candidate> =>
   db
     .selectFrom('roster_entries')
-    .leftJoin('users', 'users.id', 'roster_entries.userId')
     .select(['roster_entries.id as entryId', 'userId', 'realName', 'roster_entries.role'])
-    .where(eb => eb.or([eb('userId', 'is', null), eb('users.status', '=', 'verified')]));
+    .where('suspended', '=', 0);
 
 export async function byUserIds(db: Db, schoolId: string, ids: string[]): Promise<Candidate[]> {
   const userIds = uniq(ids);
@@ -62,19 +54,13 @@ async function byClassIds(db: Db, schoolId: string, ids: string[]): Promise<Cand
     .execute();
 }
 
-const spellingsOf = (memberNo: string): string[] => [
-  memberNo,
-  memberNo.toUpperCase(),
-  memberNo.toLowerCase(),
-];
-
 export async function byMemberNumbers(
   db: Db,
   schoolId: string,
   memberNos: string[]
 ): Promise<{ candidates: Candidate[]; found: string[]; unknown: string[] }> {
   const entries = new Map<string, Candidate>();
-  for (const chunk of chunksOf(uniq(memberNos.flatMap(spellingsOf)))) {
+  for (const chunk of chunksOf(uniq(memberNos))) {
     const rows = await selectCandidates(db)
       .select('memberNo')
       .where('roster_entries.schoolId', '=', schoolId)
@@ -82,13 +68,8 @@ export async function byMemberNumbers(
       .execute();
     for (const row of rows) entries.set(row.memberNo, row);
   }
-  const entryOf = (memberNo: string): Candidate | undefined =>
-    spellingsOf(memberNo)
-      .map(spelling => entries.get(spelling))
-      .find(Boolean);
-  const [known, unknown] = partition(uniq(memberNos), memberNo => !!entryOf(memberNo));
-  const found = uniqBy(known, entryOf);
-  return { candidates: found.map(memberNo => entryOf(memberNo)!), found, unknown };
+  const [found, unknown] = partition(uniq(memberNos), memberNo => entries.has(memberNo));
+  return { candidates: [...entries.values()], found, unknown };
 }
 
 export async function findCandidates(

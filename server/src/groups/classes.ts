@@ -1,8 +1,8 @@
 // The roster's classes. Each is a class group, and its name is the one that the roster uses.
 import type { RosterClass } from '@campus/contract/groups';
 import type { Page } from '@campus/contract/http';
-import { sql } from 'kysely';
-import type { Db } from '../db/schema';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Db, Tables } from '../db/schema';
 import { nameKey, PAGE_QUERY_LIMIT, readCursor, toPage } from '../http/paging';
 import { invalid } from '../http/refusal';
 import { activeOwner, GROUP_SUMMARY } from './access';
@@ -19,10 +19,13 @@ const runners = sql<number>`(
 
 const studentCount = sql<number>`(
   select count(*) from group_places join roster_entries on roster_entries.id = "entryId"
-  where "conversationId" = conversations.id and roster_entries.role = 'student'
+  where "conversationId" = conversations.id and roster_entries.role = 'student' and suspended = 0
 )`.as('studentCount');
 
-const selectClasses = (db: Db, schoolId: string) =>
+const selectClasses = (
+  db: Db,
+  schoolId: string
+): SelectQueryBuilder<Tables, 'conversations', object> =>
   db.selectFrom('conversations').where('schoolId', '=', schoolId).where('groupType', '=', 'class');
 
 export async function listClasses(

@@ -1,5 +1,6 @@
 // A group's owner and its admins.
 import type { GroupSummary } from '@campus/contract/groups';
+import type { MemberRole } from '@campus/contract/people';
 import type { Member } from '../accounts/sessions';
 import type { Tx } from '../db/writer';
 import { invalid, notFound } from '../http/refusal';
@@ -7,12 +8,20 @@ import { removeMembers, updateMember } from '../messages/membership';
 import { requireGroup, requireRight, roleIn } from './access';
 import { admit } from './adding';
 import { byUserIds } from './candidates';
-import { addPlaces, selectClassPlaces, setPlaceRole } from './places';
+import { addPlaces, setPlaceRole, type Place } from './places';
 
 type Group = Pick<GroupSummary, 'id' | 'type'>;
 
-const classPlaceOf = (tx: Tx, groupId: string, userId: string) =>
-  selectClassPlaces(tx.db)
+const classPlaceOf = (
+  tx: Tx,
+  groupId: string,
+  userId: string
+): Promise<(Place & { rosterRole: MemberRole }) | undefined> =>
+  tx.db
+    .selectFrom('group_places')
+    .innerJoin('roster_entries', 'roster_entries.id', 'group_places.entryId')
+    .select(['conversationId', 'entryId', 'userId', 'group_places.role'])
+    .select('roster_entries.role as rosterRole')
     .where('conversationId', '=', groupId)
     .where('userId', '=', userId)
     .executeTakeFirst();

@@ -1,6 +1,7 @@
 // Lists of people. None of them shows a member number or an e-mail address.
 import type { GroupMember, ListedPerson } from '@campus/contract/groups';
 import type { Page } from '@campus/contract/http';
+import type { MemberRole } from '@campus/contract/people';
 import { sql } from 'kysely';
 import * as z from 'zod';
 import type { Db } from '../db/schema';
@@ -31,7 +32,7 @@ const PERSON = [
 export async function searchPeople(
   db: Db,
   schoolId: string,
-  { q, cursor }: Search
+  { q, cursor, role }: Search & { role?: MemberRole }
 ): Promise<Page<ListedPerson>> {
   const after = readCursor(cursor, nameKey);
   const rows = await db
@@ -41,6 +42,7 @@ export async function searchPeople(
     .where('users.schoolId', '=', schoolId)
     .where(matchesWords('displayName', q))
     .where('users.status', '=', 'verified')
+    .$if(!!role, query => query.where('users.role', '=', role!))
     .$if(!!after, query =>
       query.where(sql<boolean>`("displayName", users.id) > (${sql.join(after!)})`)
     )

@@ -2,6 +2,7 @@
 // last; any other group holds one only until its person verifies.
 import type { ConversationRole } from '@campus/contract/conversations';
 import { groupBy } from 'es-toolkit';
+import type { Db } from '../db/schema';
 import { chunksOf } from '../db/values';
 import type { Tx } from '../db/writer';
 import {
@@ -83,14 +84,15 @@ export async function dropPlaces(tx: Tx, places: Omit<Place, 'role'>[]): Promise
   }
 }
 
-export const selectClassPlaces = (db: Tx['db']) =>
+export const classPlacesOf = (db: Db, entryIds: string[]): Promise<(Place & { title: string })[]> =>
   db
     .selectFrom('group_places')
     .innerJoin('conversations', 'conversations.id', 'group_places.conversationId')
     .innerJoin('roster_entries', 'roster_entries.id', 'group_places.entryId')
     .select(['conversationId', 'entryId', 'userId', 'group_places.role', 'title'])
-    .select('roster_entries.role as rosterRole')
-    .where('groupType', '=', 'class');
+    .where('entryId', 'in', entryIds)
+    .where('groupType', '=', 'class')
+    .execute();
 
 export async function setPlaceRole(tx: Tx, place: Place, role: ConversationRole): Promise<void> {
   await tx.db
@@ -115,7 +117,7 @@ export async function setClassPlaces(tx: Tx, listings: ClassListing[]): Promise<
       .where('id', 'in', entryIds)
       .execute();
     const entryById = new Map(entries.map(entry => [entry.id, entry]));
-    const held = await selectClassPlaces(tx.db).where('entryId', 'in', entryIds).execute();
+    const held = await classPlacesOf(tx.db, entryIds);
     const heldByEntry = groupBy(held, place => place.entryId);
 
     const [added, dropped]: [Place[], Place[]] = [[], []];
