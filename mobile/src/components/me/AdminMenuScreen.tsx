@@ -13,6 +13,7 @@ const MENU: Record<string, Entry[]> = {
   People: [
     ['roster', 'cloud-upload', 'Import roster', 'From a CSV or Excel file'],
     ['members', 'people', 'Members', 'Roster entries, suspensions and admins'],
+    ['classes', 'school', 'Class groups', 'Their owners and members'],
     ['organisations', 'business', 'Organisations', 'Departments, colleges, clubs and companies'],
   ],
   Square: [

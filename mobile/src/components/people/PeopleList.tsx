@@ -1,42 +1,37 @@
 import { peopleRoutes, type ListedPerson } from '@campus/contract/groups';
+import type { MemberRole } from '@campus/contract/people';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import PagedList from '@/components/ui/PagedList';
-import SearchField from '@/components/ui/SearchField';
 import { useSearch } from '@/hooks/useSearch';
-import { space } from '@/theme';
-import ListCard from './ListCard';
+import { useSession } from '@/store/session.store';
+import SearchList from './SearchList';
 
 interface Props {
   renderPerson: (person: ListedPerson) => ReactNode;
-  /** Someone to leave out, such as oneself. */
-  exceptId?: string;
-  /** Above the people, until something is typed. */
+  withoutMe?: boolean;
+  /** Only students, or only staff. */
+  role?: MemberRole;
   header?: ReactNode;
 }
 
-/** The school's verified members under a search field. It fills the space that it is given. */
-export default function PeopleList({ renderPerson, exceptId, header }: Props): ReactNode {
+/** The school's verified members, by name. */
+export default function PeopleList({ renderPerson, withoutMe, role, header }: Props): ReactNode {
+  const myId = useSession(state => state.account?.id);
   const [typed, setTyped] = useState('');
-  const query = useSearch(peopleRoutes.search, typed);
+  const query = useSearch(peopleRoutes.search, typed, undefined, { role });
+  const items = withoutMe ? query.items.filter(person => person.id !== myId) : query.items;
   return (
-    <>
-      <View style={styles.search}>
-        <SearchField label="Search by name" maxLength={100} value={typed} onChangeText={setTyped} />
-      </View>
-      <PagedList
-        query={{ ...query, items: query.items.filter(person => person.id !== exceptId) }}
-        header={typed ? null : header}
-        gap={space.sm}
-        renderItem={person => <ListCard>{renderPerson(person)}</ListCard>}
-        empty={{
-          icon: 'people',
-          title: typed ? 'Nobody by that name' : 'Nobody else is here yet',
-          message: 'People appear once they have verified with your school.',
-        }}
-      />
-    </>
+    <SearchList
+      label="Search by name"
+      typed={typed}
+      onType={setTyped}
+      query={{ ...query, items }}
+      header={header}
+      renderRow={renderPerson}
+      empty={{
+        icon: 'people',
+        title: typed ? 'Nobody by that name' : 'Nobody else is here yet',
+        message: 'People appear once they have verified with your school.',
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({ search: { paddingHorizontal: space.lg, paddingTop: space.md } });
