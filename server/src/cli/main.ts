@@ -6,11 +6,13 @@ import { OperatorError } from '../settings';
 import { backupCommand } from './backup';
 import { rosterCommand } from './roster';
 import { schoolCommand } from './school';
+import { demoCommand } from './demo';
 import { serveCommand } from './serve';
 
 const program = new Command('campus')
   .description('Runs and looks after a campus server. Settings come from the environment.')
   .version(manifest.version)
+  .addCommand(demoCommand)
   .addCommand(serveCommand)
   .addCommand(schoolCommand)
   .addCommand(rosterCommand)
