@@ -6,9 +6,16 @@ import { systemRoutes } from '@campus/contract/system';
 import { TEST_PASSWORD as password } from '../seed';
 import { newListing, on, type Prepared, type RouteCase, type World } from './world';
 
-async function aboutToVerify({ make, site }: World): Promise<Required<Pick<Prepared, 'caller' | 'body'>> & { email: string }> {
+async function aboutToVerify({
+  make,
+  site,
+}: World): Promise<Required<Pick<Prepared, 'caller' | 'body'>> & { email: string }> {
   const { memberNo, realName, email } = await make.entry();
-  return { caller: await make.account(), body: { school: site.schoolId, memberNo, realName }, email: email.toLowerCase() };
+  return {
+    caller: await make.account(),
+    body: { school: site.schoolId, memberNo, realName },
+    email: email.toLowerCase(),
+  };
 }
 
 function oneRowRoster(): Prepared {
@@ -19,10 +26,26 @@ function oneRowRoster(): Prepared {
 export const accountCases: RouteCase[] = [
   { route: systemRoutes.health, by: 'student' },
   { route: systemRoutes.openApi, by: 'student' },
-  { route: account.signUp, by: 'student', prepare: () => ({ body: { email: `${randomUUID()}@home.example`, password } }) },
-  { route: account.signIn, by: 'student', prepare: ({ student }) => ({ body: { email: student.email, password } }) },
-  { route: account.signOut, by: 'student', prepare: async w => ({ caller: await w.make.member() }) },
-  { route: account.startReset, by: 'student', prepare: async w => ({ body: { email: (await w.make.member()).email } }) },
+  {
+    route: account.signUp,
+    by: 'student',
+    prepare: () => ({ body: { email: `${randomUUID()}@home.example`, password } }),
+  },
+  {
+    route: account.signIn,
+    by: 'student',
+    prepare: ({ student }) => ({ body: { email: student.email, password } }),
+  },
+  {
+    route: account.signOut,
+    by: 'student',
+    prepare: async w => ({ caller: await w.make.member() }),
+  },
+  {
+    route: account.startReset,
+    by: 'student',
+    prepare: async w => ({ body: { email: (await w.make.member()).email } }),
+  },
   {
     route: account.confirmReset,
     by: 'student',
@@ -35,7 +58,10 @@ export const accountCases: RouteCase[] = [
   {
     route: account.changePassword,
     by: 'student',
-    prepare: async w => ({ caller: await w.make.member(), body: { currentPassword: password, password: 'another one' } }),
+    prepare: async w => ({
+      caller: await w.make.member(),
+      body: { currentPassword: password, password: 'another one' },
+    }),
   },
   { route: account.schools, by: 'student' },
   { route: account.startVerify, by: 'student', prepare: aboutToVerify },
@@ -49,7 +75,11 @@ export const accountCases: RouteCase[] = [
     },
   },
   { route: account.me, by: 'student' },
-  { route: account.updateMe, by: 'student', prepare: () => ({ body: { chatAlerts: true, avatarUrl: null } }) },
+  {
+    route: account.updateMe,
+    by: 'student',
+    prepare: () => ({ body: { chatAlerts: true, avatarUrl: null } }),
+  },
 
   { route: rosterRoutes.preview, by: 'admin', prepare: oneRowRoster },
   { route: rosterRoutes.import, by: 'admin', prepare: oneRowRoster },
@@ -57,11 +87,25 @@ export const accountCases: RouteCase[] = [
   {
     route: admin.addEntry,
     by: 'admin',
-    prepare: () => ({ body: { ...newListing(), id: randomUUID(), grade: 2, major: 'Art', classes: [], orgs: [] } }),
+    prepare: () => ({
+      body: { ...newListing(), id: randomUUID(), grade: 2, major: 'Art', classes: [], orgs: [] },
+    }),
   },
-  { route: admin.editEntry, by: 'admin', prepare: async w => on((await w.make.member()).entryId, newListing()) },
-  { route: admin.setSuspended, by: 'admin', prepare: async w => on((await w.make.member()).entryId, { suspended: true }) },
-  { route: admin.setAdmin, by: 'admin', prepare: async w => on((await w.make.member()).entryId, { isAdmin: true }) },
+  {
+    route: admin.editEntry,
+    by: 'admin',
+    prepare: async w => on((await w.make.member()).entryId, newListing()),
+  },
+  {
+    route: admin.setSuspended,
+    by: 'admin',
+    prepare: async w => on((await w.make.member()).entryId, { suspended: true }),
+  },
+  {
+    route: admin.setAdmin,
+    by: 'admin',
+    prepare: async w => on((await w.make.member()).entryId, { isAdmin: true }),
+  },
   {
     route: admin.release,
     by: 'admin',

@@ -11,11 +11,13 @@ const trackedIn = async ({ teacher, group: id }: World): Promise<string> =>
 const onTracked = (body?: object) => async (world: World) => on(await trackedIn(world), body);
 const onGroup = (body?: object) => (world: World) => on(world.group, body);
 
-const onNewMember = (body?: object) => async ({ teacher, make, group: id }: World) => {
-  const userId = (await make.member()).id;
-  await teacher.call(group.addMembers, { params: { id }, body: { userIds: [userId] } });
-  return { params: { id, userId }, body };
-};
+const onNewMember =
+  (body?: object) =>
+  async ({ teacher, make, group: id }: World) => {
+    const userId = (await make.member()).id;
+    await teacher.call(group.addMembers, { params: { id }, body: { userIds: [userId] } });
+    return { params: { id, userId }, body };
+  };
 async function onJoinCode({ make }: World): Promise<Prepared> {
   return { params: { code: (await make.group()).joinUrl!.split('/').at(-1)! } };
 }
@@ -26,14 +28,30 @@ const forManagers = { by: 'teacher', notBy: 'student' } as const;
 export const messageCases: RouteCase[] = [
   { route: conversation.list, by: 'student' },
   { route: conversation.sync, by: 'student', prepare: () => ({ query: { mark: '', heard: 0 } }) },
-  { route: conversation.openDirect, by: 'student', prepare: async w => ({ body: { userId: (await w.make.member()).id } }) },
-  { route: conversation.history, ...forMembers, prepare: w => ({ ...on(w.group), query: { before: 9000, limit: 50 } }) },
+  {
+    route: conversation.openDirect,
+    by: 'student',
+    prepare: async w => ({ body: { userId: (await w.make.member()).id } }),
+  },
+  {
+    route: conversation.history,
+    ...forMembers,
+    prepare: w => ({ ...on(w.group), query: { before: 9000, limit: 50 } }),
+  },
   { route: conversation.trackedAndPinned, ...forMembers, prepare: onGroup() },
   { route: conversation.markRead, ...forMembers, prepare: onGroup({ seq: 1 }) },
-  { route: conversation.configure, ...forMembers, prepare: onGroup({ pinned: true, mutedUntil: null }) },
+  {
+    route: conversation.configure,
+    ...forMembers,
+    prepare: onGroup({ pinned: true, mutedUntil: null }),
+  },
   { route: conversation.reach, ...forManagers, prepare: w => on(w.org) },
 
-  { route: message.send, ...forManagers, prepare: w => on(w.org, { id: randomUUID(), kind: 'app', body: PRIVATE, pin: null }) },
+  {
+    route: message.send,
+    ...forManagers,
+    prepare: w => on(w.org, { id: randomUUID(), kind: 'app', body: PRIVATE, pin: null }),
+  },
   { route: message.remove, ...forManagers, prepare: onTracked() },
   { route: message.markSeen, ...forMembers, prepare: onTracked() },
   { route: message.pin, ...forManagers, prepare: onTracked({ until: Date.UTC(2100, 0) }) },
@@ -57,19 +75,33 @@ export const messageCases: RouteCase[] = [
 
   { route: peopleRoutes.search, by: 'student', prepare: () => ({ query: { q: 'kes' } }) },
   { route: peopleRoutes.classes, ...forManagers, prepare: () => ({ query: { q: '' } }) },
-  { route: peopleRoutes.checkNumbers, ...forManagers, prepare: w => ({ body: { memberNos: [w.student.memberNo] } }) },
+  {
+    route: peopleRoutes.checkNumbers,
+    ...forManagers,
+    prepare: w => ({ body: { memberNos: [w.student.memberNo] } }),
+  },
   {
     route: group.create,
     ...forManagers,
-    prepare: w => ({ body: { id: randomUUID(), type: 'office', name: unique('Office'), userIds: [w.admin.id] } }),
+    prepare: w => ({
+      body: { id: randomUUID(), type: 'office', name: unique('Office'), userIds: [w.admin.id] },
+    }),
   },
   { route: group.info, ...forMembers, prepare: onGroup() },
   { route: group.rename, ...forManagers, prepare: onGroup({ name: unique('Course') }) },
   { route: group.members, ...forMembers, prepare: onGroup() },
-  { route: group.addMembers, ...forManagers, prepare: async w => on(w.group, { userIds: [(await w.make.member()).id] }) },
+  {
+    route: group.addMembers,
+    ...forManagers,
+    prepare: async w => on(w.group, { userIds: [(await w.make.member()).id] }),
+  },
   { route: group.removeMember, ...forManagers, prepare: onNewMember() },
   { route: group.setRole, ...forManagers, prepare: onNewMember({ role: 'admin' }) },
-  { route: group.setOwner, ...forManagers, prepare: async w => on((await w.make.group(w.student)).id, { userId: w.student.id }) },
+  {
+    route: group.setOwner,
+    ...forManagers,
+    prepare: async w => on((await w.make.group(w.student)).id, { userId: w.student.id }),
+  },
   { route: group.leave, ...forMembers, prepare: async w => on((await w.make.group(w.student)).id) },
   { route: group.places, ...forManagers, prepare: onGroup() },
   {
@@ -86,12 +118,19 @@ export const messageCases: RouteCase[] = [
   { route: group.join, by: 'bystander', prepare: onJoinCode },
 ];
 
-export type EventCase = Required<Pick<RouteCase, 'by' | 'notBy'>> & { payload(world: World): object | Promise<object> };
+export type EventCase = Required<Pick<RouteCase, 'by' | 'notBy'>> & {
+  payload(world: World): object | Promise<object>;
+};
 
-const aboutTracked = async (world: World): Promise<object> => ({ messageId: await trackedIn(world) });
+const aboutTracked = async (world: World): Promise<object> => ({
+  messageId: await trackedIn(world),
+});
 
 export const eventCases: Record<ClientEventName, EventCase> = {
-  'message:send': { ...forMembers, payload: w => ({ id: randomUUID(), conversationId: w.group, body: PRIVATE }) },
+  'message:send': {
+    ...forMembers,
+    payload: w => ({ id: randomUUID(), conversationId: w.group, body: PRIVATE }),
+  },
   'message:read': { ...forMembers, payload: aboutTracked },
   'conversation:read': { ...forMembers, payload: w => ({ conversationId: w.group, seq: 2 }) },
   'reminder:send': { ...forManagers, payload: aboutTracked },

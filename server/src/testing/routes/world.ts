@@ -67,7 +67,9 @@ const FEED = `<rss version="2.0"><channel><title>News</title>
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- It defines `World`.
 export async function createWorld(site: Site, cast: Cast, large?: { group: string; org: string }) {
   const { admin, teacher, student } = cast;
-  const feeds = createServer((_, response) => response.end(FEED)).listen(0, '127.0.0.1').unref();
+  const feeds = createServer((_, response) => response.end(FEED))
+    .listen(0, '127.0.0.1')
+    .unref();
   await once(feeds, 'listening');
   const create = { width: 1200, height: 900, channels: 3, background: 'teal' } as const;
 
@@ -81,7 +83,9 @@ export async function createWorld(site: Site, cast: Cast, large?: { group: strin
     },
     async org() {
       const id = randomUUID();
-      await admin.call(orgRoutes.create, { body: { id, name: unique('Club'), kind: 'club', scope: NO_SCOPE } });
+      await admin.call(orgRoutes.create, {
+        body: { id, name: unique('Club'), kind: 'club', scope: NO_SCOPE },
+      });
       await admin.call(orgRoutes.replaceOwner, { params: { id }, body: { userId: teacher.id } });
       await student.call(orgRoutes.follow, { params: { id }, body: { following: true } });
       return id;
@@ -93,7 +97,9 @@ export async function createWorld(site: Site, cast: Cast, large?: { group: strin
     },
     async entry() {
       const listing = newListing();
-      const { id } = await admin.call(adminRoutes.addEntry, { body: { ...listing, id: randomUUID() } });
+      const { id } = await admin.call(adminRoutes.addEntry, {
+        body: { ...listing, id: randomUUID() },
+      });
       return { id, ...listing };
     },
     async account() {
