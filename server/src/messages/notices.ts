@@ -34,18 +34,21 @@ const toNewMessage = (
   },
 });
 
+/** Returns the notice's id. */
 export async function sendOrgNotice(
   tx: Tx,
   orgId: string,
   editorId: string,
   notice: Notice
-): Promise<void> {
+): Promise<string> {
   const channel = await tx.db
     .selectFrom('conversations')
     .select(['id', 'title'])
     .where('id', '=', orgId)
     .executeTakeFirstOrThrow();
-  await appendMessages(tx, [toNewMessage(channel, editorId, notice)]);
+  const message = toNewMessage(channel, editorId, notice);
+  await appendMessages(tx, [message]);
+  return message.content.id;
 }
 
 /** Returns each member's Services channel, which is made with its first notice. */

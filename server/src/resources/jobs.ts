@@ -1,3 +1,15 @@
+import { HOUR } from '@campus/contract/time';
 import type { Job } from '../jobs/scheduler';
+import { refreshFeed } from './feeds';
 
-export const resourceJobs: Job[] = [];
+export const resourceJobs: Job[] = [
+  {
+    name: 'refresh-feeds',
+    everyMs: HOUR,
+    async run(ctx) {
+      for (const feed of await ctx.db.selectFrom('resource_feeds').selectAll().execute()) {
+        await refreshFeed(ctx, feed);
+      }
+    },
+  },
+];
