@@ -3,7 +3,7 @@ import { announceAccountChange } from '../accounts/profile';
 import { endSessions } from '../accounts/sessions';
 import { flag } from '../db/values';
 import type { Tx } from '../db/writer';
-import { dropPlaces, addPlaces, selectClassPlaces } from '../groups/places';
+import { dropPlaces, addPlaces, classPlacesOf } from '../groups/places';
 import { invalid } from '../http/refusal';
 import { syncForcedFollows } from '../orgs/forced-follows';
 import type { EntryRow } from '../roster/entries';
@@ -84,7 +84,7 @@ export async function releaseEntry(tx: Tx, entry: EntryRow, userId: string): Pro
     .execute();
   await suspendAccounts(tx, entry.schoolId, [userId]);
   // The old account leaves its classes, and the places wait for the new one.
-  const places = await selectClassPlaces(tx.db).where('entryId', '=', entry.id).execute();
+  const places = await classPlacesOf(tx.db, [entry.id]);
   await dropPlaces(
     tx,
     places.map(place => ({ ...place, userId }))
