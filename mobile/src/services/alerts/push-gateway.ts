@@ -2,7 +2,7 @@
 // on this device, so an app that is closed gets none.
 import * as z from 'zod';
 
-export const alertTarget = z.object({
+const alertTarget = z.object({
   conversationId: z.string(),
   seq: z.number(),
   /** Notices, tracked messages and reminders, which have a switch and a channel of their own. */

@@ -30,6 +30,7 @@ export class Engine implements MessagingSession {
   readonly changes: ChangeQueue;
   readonly outbox: Outbox;
   readonly drafts: Drafts;
+  readonly cache: Cache;
   readonly publisher: Publisher;
   readonly timelines = new Set<ConversationTimeline>();
   /** Resolves once storage has been read and the engine is running. */
@@ -41,7 +42,6 @@ export class Engine implements MessagingSession {
   private load: MessagingState['load'] = 'loading';
   private running = false;
   private readonly storage: AccountStorage;
-  private readonly cache: Cache;
 
   constructor(
     public viewer: Viewer,
@@ -127,14 +127,16 @@ export class Engine implements MessagingSession {
     this.publisher.changed();
   }
 
-  /** Resolves once nothing more will be written to storage. */
+  /**
+   * Resolves once nothing more will be written to storage. It does not save the cache, which
+   * another tab may just have wiped on signing out.
+   */
   async stop(): Promise<void> {
     const { connection, sync, outbox, changes, publisher, cache } = this;
     for (const part of [connection, sync, outbox, changes, publisher, cache]) part.stop();
+    await this.storage.close();
     await this.restored;
     this.running = false;
-    await cache.save();
-    await this.storage.close();
   }
 
   private async start(): Promise<void> {

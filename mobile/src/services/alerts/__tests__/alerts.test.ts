@@ -123,7 +123,7 @@ test('of what piled up while the app was closed only a reminder alerts, and only
 }) => {
   const { teacher, ann, ben, group, channel } = await classroom(campus);
   const { phone, raised } = await phoneOf(campus, ben);
-  await phone.engine.stop();
+  await phone.close();
   const { id } = await teacher.send(group, 'sign the form', { tracked: true });
   await ann.send(group, 'chat');
   await notify(teacher, channel, 'notice');

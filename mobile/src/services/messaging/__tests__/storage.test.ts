@@ -33,19 +33,31 @@ test('the next person to sign in sees and sends nothing of mine', async ({ campu
   phone.goOffline();
   await phone.actions.send(group, { text: "Ann's queued" });
   phone.actions.saveDraft(group, { text: "Ann's draft", tracked: false });
-  await phone.engine.stop();
+  await phone.close();
 
   const next = await deviceOf(campus, ben, { storage: phone.storage });
   expect(next.texts(group)).toEqual([]);
   expect(next.actions.draftOf(group).text).toBe('');
   expect(next.network.emitted).toEqual([]);
-  await next.engine.stop();
+  await next.close();
 
   for (const { id } of [ann, ben]) {
     phone.storage.removeUnder(storagePrefix(id, 'cache'));
     phone.storage.removeUnder(storagePrefix(id, 'kept'));
   }
   expect(phone.storage.text).toBe('');
+});
+
+test('a tab that stops after another signed out writes nothing back', async ({ campus }) => {
+  const { ann, ben, group } = await classroom(campus);
+  const tab = await deviceOf(campus, ann);
+  await tab.engine.cache.save();
+  tab.clock.pause();
+  await ben.send(group, 'private');
+  await tab.actions.syncNow();
+  tab.storage.values.clear();
+  await tab.engine.stop();
+  expect(tab.storage.text).toBe('');
 });
 
 test('an expired session costs the cache, and not the outbox or a draft', async ({ campus }) => {
@@ -58,7 +70,7 @@ test('an expired session costs the cache, and not the outbox or a draft', async 
   await ann.call(accountRoutes.signOut);
   phone.goOnline();
   await expect.poll(() => phone.unauthorised).toBe(true);
-  await phone.engine.stop();
+  await phone.close();
   phone.storage.removeUnder(storagePrefix(ann.id, 'cache'));
   expect(phone.storage.text).not.toContain('cached text');
 
@@ -121,7 +133,7 @@ test("a stale tab's copy under a fresh tab's mark is noticed", async ({ campus }
   const stale = fresh.storage.values.get(key)!;
   await ben.send(group, 'newer');
   await fresh.settle();
-  await fresh.engine.stop();
+  await fresh.close();
   fresh.storage.values.set(key, stale);
 
   const third = await deviceOf(campus, ann, { storage: fresh.storage });
@@ -132,7 +144,7 @@ test('unreadable storage is passed over', async ({ campus }) => {
   const { ann, ben, group } = await classroom(campus);
   await ben.send(group, 'hello');
   const phone = await deviceOf(campus, ann);
-  await phone.engine.stop();
+  await phone.close();
   for (const key of phone.storage.keys(group)) phone.storage.values.set(key, '{"conversation":');
   await (await phone.launch()).settle();
   expect(phone.texts(group)).toEqual(['hello']);
@@ -145,7 +157,7 @@ test('the cache stays within its cap, and still holds every count', async ({ cam
   await phone.settle();
   for (const id of groups) await flood(campus, ben, id, 40, '长'.repeat(3990));
   await expect.poll(() => phone.totals.chat).toBe(800);
-  await phone.engine.stop();
+  await phone.close();
 
   expect(Buffer.byteLength(phone.storage.text)).toBeLessThan(4_600_000);
   const cold = newDevice(campus, ann, { storage: phone.storage });

@@ -73,9 +73,14 @@ export class Device {
     return this.engine?.stop();
   }
 
-  /** Closes the app in good order and opens it again. */
-  async restart() {
+  /** Ends the app once it has saved its cache, as it does on leaving the foreground. */
+  async close() {
+    await this.engine.cache.save();
     await this.engine.stop();
+  }
+
+  async restart() {
+    await this.close();
     return this.launch();
   }
 

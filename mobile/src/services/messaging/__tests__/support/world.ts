@@ -93,7 +93,7 @@ export class World {
     if (kind === 'membership') return this.changeMembership(room, device.viewer.id);
     if (kind === 'crash') {
       await tick();
-      await (pick % 2 ? device.kill() : device.engine.stop());
+      await (pick % 2 ? device.kill() : device.close());
       device.network.lose();
       return device.launch();
     }
