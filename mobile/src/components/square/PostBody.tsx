@@ -1,0 +1,35 @@
+import { useState, type ReactNode } from 'react';
+import { Linking, useWindowDimensions } from 'react-native';
+import { WebView } from 'react-native-webview';
+import { toastError } from '@/store/feedback.store';
+import { sizes } from '@/theme';
+import { postPage } from './post-page';
+
+// The app's own script is injected from outside the page, so the page's policy lets it run.
+const REPORT_HEIGHT = `new ResizeObserver(() =>
+  ReactNativeWebView.postMessage(String(document.body.offsetHeight))
+).observe(document.body); true;`;
+
+function openOutside({ url }: { url: string }): boolean {
+  if (/^(https?|mailto):/i.test(url)) Linking.openURL(url).catch(toastError);
+  return url === 'about:blank';
+}
+
+export default function PostBody({ html }: { html: string }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const [height, setHeight] = useState<number>(sizes.touch);
+  return (
+    <WebView
+      source={{ html: postPage(html, fontScale) }}
+      // Every address comes to `openOutside`; one off this list would go straight to the system.
+      originWhitelist={['*']}
+      onShouldStartLoadWithRequest={openOutside}
+      setSupportMultipleWindows={false}
+      injectedJavaScript={REPORT_HEIGHT}
+      onMessage={({ nativeEvent }) => setHeight(Number(nativeEvent.data))}
+      scrollEnabled={false}
+      textZoom={100}
+      containerStyle={{ flex: 0, height }}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+// The composer's marks (**bold**, _italic_, "- " lists, [links](https://…)), and the HTML for them.
+export type Format = 'bold' | 'italic' | 'list' | 'link';
+
+export interface Selection {
+  start: number;
+  end: number;
+}
+
+const LIST_MARK = /^- /;
+const INLINE =
+  /\[([^\]]+)\]\((https?:\/\/(?:[^\s()]|\([^\s()]*\))+)\)|(https?:\/\/[^\s<>*]*[\w/=#])|\*\*(.+?)\*\*|(?<!\w)_(\S(?:.*?\S)?)_(?!\w)|[&<>"]/g;
+
+const escaped = (text: string): string => text.replace(/[&<>"]/g, sign => `&#${sign.charCodeAt(0)};`);
+
+const inlineHtml = (line: string): string =>
+  line.replace(INLINE, (found, label?: string, target?: string, bare?: string, bold?: string, italic?: string) => {
+    if (label && target) return `<a href="${escaped(target)}">${escaped(label)}</a>`;
+    if (bare) return `<a href="${escaped(bare)}">${escaped(bare)}</a>`;
+    if (bold) return `<strong>${inlineHtml(bold)}</strong>`;
+    return italic ? `<em>${inlineHtml(italic)}</em>` : escaped(found);
+  });
+
+export function markupToHtml(markup: string): string {
+  const blocks = markup
+    .replace(/^- .*(\n- .*)*/gm, '\n\n$&\n\n')
+    .split(/\n\s*\n/)
+    .map(block => block.trim())
+    .filter(Boolean);
+  return blocks
+    .map(block => {
+      const lines = block.split('\n');
+      return LIST_MARK.test(block)
+        ? `<ul>${lines.map(line => `<li>${inlineHtml(line.replace(LIST_MARK, ''))}</li>`).join('')}</ul>`
+        : `<p>${lines.map(inlineHtml).join('<br>')}</p>`;
+    })
+    .join('');
+}
+
+const MARKS = {
+  bold: ['**', 'bold text', '**'],
+  italic: ['_', 'italic text', '_'],
+  link: ['[', 'link text', '](https://)'],
+} as const;
+
+/** Marks the selection, and selects what the writer will most likely type over next. */
+export function applyFormat(text: string, { start, end }: Selection, format: Format): { text: string; selection: Selection } {
+  if (format === 'list') {
+    const from = text.slice(0, start).lastIndexOf('\n') + 1;
+    const listed = text.slice(from, end).replace(/^(- )?/gm, '- ');
+    const caret = from + listed.length;
+    return { text: text.slice(0, from) + listed + text.slice(end), selection: { start: caret, end: caret } };
+  }
+  const [open, sample, close] = MARKS[format];
+  // A double tap often selects the space after a word too.
+  const chosen = text.slice(start, end).trimEnd();
+  const before = text.slice(0, start) + open;
+  const inner = chosen || sample;
+  const addressEnd = before.length + inner.length + close.length - 1;
+  return {
+    text: before + inner + close + text.slice(start + chosen.length),
+    selection:
+      format === 'link' && chosen
+        ? { start: addressEnd - 'https://'.length, end: addressEnd }
+        : { start: before.length, end: before.length + inner.length },
+  };
+}
