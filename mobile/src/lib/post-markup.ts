@@ -10,15 +10,19 @@ const LIST_MARK = /^- /;
 const INLINE =
   /\[([^\]]+)\]\((https?:\/\/(?:[^\s()]|\([^\s()]*\))+)\)|(https?:\/\/[^\s<>*]*[\w/=#])|\*\*(.+?)\*\*|(?<!\w)_(\S(?:.*?\S)?)_(?!\w)|[&<>"]/g;
 
-const escaped = (text: string): string => text.replace(/[&<>"]/g, sign => `&#${sign.charCodeAt(0)};`);
+const escaped = (text: string): string =>
+  text.replace(/[&<>"]/g, sign => `&#${sign.charCodeAt(0)};`);
 
 const inlineHtml = (line: string): string =>
-  line.replace(INLINE, (found, label?: string, target?: string, bare?: string, bold?: string, italic?: string) => {
-    if (label && target) return `<a href="${escaped(target)}">${escaped(label)}</a>`;
-    if (bare) return `<a href="${escaped(bare)}">${escaped(bare)}</a>`;
-    if (bold) return `<strong>${inlineHtml(bold)}</strong>`;
-    return italic ? `<em>${inlineHtml(italic)}</em>` : escaped(found);
-  });
+  line.replace(
+    INLINE,
+    (found, label?: string, target?: string, bare?: string, bold?: string, italic?: string) => {
+      if (label && target) return `<a href="${escaped(target)}">${escaped(label)}</a>`;
+      if (bare) return `<a href="${escaped(bare)}">${escaped(bare)}</a>`;
+      if (bold) return `<strong>${inlineHtml(bold)}</strong>`;
+      return italic ? `<em>${inlineHtml(italic)}</em>` : escaped(found);
+    }
+  );
 
 export function markupToHtml(markup: string): string {
   const blocks = markup
@@ -43,12 +47,19 @@ const MARKS = {
 } as const;
 
 /** Marks the selection, and selects what the writer will most likely type over next. */
-export function applyFormat(text: string, { start, end }: Selection, format: Format): { text: string; selection: Selection } {
+export function applyFormat(
+  text: string,
+  { start, end }: Selection,
+  format: Format
+): { text: string; selection: Selection } {
   if (format === 'list') {
     const from = text.slice(0, start).lastIndexOf('\n') + 1;
     const listed = text.slice(from, end).replace(/^(- )?/gm, '- ');
     const caret = from + listed.length;
-    return { text: text.slice(0, from) + listed + text.slice(end), selection: { start: caret, end: caret } };
+    return {
+      text: text.slice(0, from) + listed + text.slice(end),
+      selection: { start: caret, end: caret },
+    };
   }
   const [open, sample, close] = MARKS[format];
   // A double tap often selects the space after a word too.

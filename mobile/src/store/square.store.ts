@@ -1,6 +1,12 @@
 // What members and admins do to posts and comments.
 import type { Route } from '@campus/contract/http';
-import { squareRoutes as routes, type Comment, type NewComment, type NewPost, type PostSummary } from '@campus/contract/square';
+import {
+  squareRoutes as routes,
+  type Comment,
+  type NewComment,
+  type NewPost,
+  type PostSummary,
+} from '@campus/contract/square';
 import type { LocalImage } from '@/lib/local-image';
 import { confirm, toast } from './feedback.store';
 import { patchQuery } from './query.store';
@@ -18,20 +24,34 @@ const without =
   });
 
 /** Returns the post, unless it has to wait for the network. */
-export async function submitPost(body: NewPost, images: LocalImage[], typed: string): Promise<PostSummary | undefined> {
-  const result = await write(routes.createPost, { body }, { label: 'Post', text: typed, images, refresh: POST_LISTS });
+export async function submitPost(
+  body: NewPost,
+  images: LocalImage[],
+  typed: string
+): Promise<PostSummary | undefined> {
+  const result = await write(
+    routes.createPost,
+    { body },
+    { label: 'Post', text: typed, images, refresh: POST_LISTS }
+  );
   return result.queued ? undefined : result.reply.post;
 }
 
 export async function toggleLike({ id, liked, likeCount }: PostSummary): Promise<void> {
   function show(state: Pick<PostSummary, 'liked' | 'likeCount'>): void {
-    const changed = <Post extends PostSummary>(post: Post): Post => (post.id === id ? { ...post, ...state } : post);
-    for (const list of POST_LISTS) patchQuery(list, page => ({ ...page, items: page.items.map(changed) }));
+    const changed = <Post extends PostSummary>(post: Post): Post =>
+      post.id === id ? { ...post, ...state } : post;
+    for (const list of POST_LISTS)
+      patchQuery(list, page => ({ ...page, items: page.items.map(changed) }));
     patchQuery(routes.post, ({ post }) => ({ post: changed(post) }));
   }
   show({ liked: !liked, likeCount: likeCount + (liked ? -1 : 1) });
   try {
-    await write(routes.like, { params: { id }, body: { liked: !liked } }, { label: 'Like', refresh: [routes.post] });
+    await write(
+      routes.like,
+      { params: { id }, body: { liked: !liked } },
+      { label: 'Like', refresh: [routes.post] }
+    );
   } catch (error) {
     show({ liked, likeCount });
     throw error;
@@ -39,23 +59,40 @@ export async function toggleLike({ id, liked, likeCount }: PostSummary): Promise
 }
 
 const askToDelete = (thing: string): Promise<boolean> =>
-  confirm({ title: `Delete this ${thing}?`, message: 'This cannot be undone.', action: 'Delete', destructive: true });
+  confirm({
+    title: `Delete this ${thing}?`,
+    message: 'This cannot be undone.',
+    action: 'Delete',
+    destructive: true,
+  });
 
 /** Returns whether the member agreed. */
 export async function deletePost(id: string): Promise<boolean> {
   if (!(await askToDelete('post'))) return false;
-  await write(routes.deletePost, { params: { id } }, { label: 'Deleting a post', refresh: POST_LISTS });
+  await write(
+    routes.deletePost,
+    { params: { id } },
+    { label: 'Deleting a post', refresh: POST_LISTS }
+  );
   for (const list of POST_LISTS) patchQuery(list, without(id));
   return true;
 }
 
 export async function reportPost(id: string, reason: string): Promise<void> {
-  const { queued } = await write(routes.report, { params: { id }, body: { reason } }, { label: 'Report', text: reason, refresh: ALL_POSTS });
+  const { queued } = await write(
+    routes.report,
+    { params: { id }, body: { reason } },
+    { label: 'Report', text: reason, refresh: ALL_POSTS }
+  );
   if (!queued) toast('Reported. The school will review it.');
 }
 
 export async function approvePost(id: string): Promise<void> {
-  await write(routes.approvePost, { params: { id } }, { label: 'Approving a post', refresh: ALL_POSTS });
+  await write(
+    routes.approvePost,
+    { params: { id } },
+    { label: 'Approving a post', refresh: ALL_POSTS }
+  );
   patchQuery(routes.reviewQueue, without(id));
 }
 
@@ -66,21 +103,41 @@ export async function takeDownPost(id: string, reason: string): Promise<void> {
 }
 
 export async function setModeration(moderationOn: boolean): Promise<void> {
-  await write(routes.setModeration, { body: { moderationOn } }, { label: 'Review setting', refresh: [routes.moderation] });
+  await write(
+    routes.setModeration,
+    { body: { moderationOn } },
+    { label: 'Review setting', refresh: [routes.moderation] }
+  );
   patchQuery(routes.moderation, () => ({ moderationOn }));
 }
 
 export const addComment = (id: string, body: NewComment): Promise<unknown> =>
-  write(routes.addComment, { params: { id }, body }, { label: 'Comment', text: body.body, refresh: ALL_COMMENTS });
+  write(
+    routes.addComment,
+    { params: { id }, body },
+    { label: 'Comment', text: body.body, refresh: ALL_COMMENTS }
+  );
 
 export async function deleteComment(id: string): Promise<void> {
   if (!(await askToDelete('comment'))) return;
-  await write(routes.deleteComment, { params: { id } }, { label: 'Deleting a comment', refresh: ALL_COMMENTS });
+  await write(
+    routes.deleteComment,
+    { params: { id } },
+    { label: 'Deleting a comment', refresh: ALL_COMMENTS }
+  );
   for (const list of [routes.comments, routes.myComments]) patchQuery(list, without(id));
 }
 
 export const toggleHidden = ({ id, status }: Comment): Promise<unknown> =>
-  write(routes.hideComment, { params: { id }, body: { hidden: status === 'visible' } }, { label: 'Hiding a comment', refresh: ALL_COMMENTS });
+  write(
+    routes.hideComment,
+    { params: { id }, body: { hidden: status === 'visible' } },
+    { label: 'Hiding a comment', refresh: ALL_COMMENTS }
+  );
 
 export const takeDownComment = (id: string, reason: string): Promise<unknown> =>
-  write(routes.takeDownComment, { params: { id }, body: { reason } }, { label: 'Taking down a comment', text: reason, refresh: ALL_COMMENTS });
+  write(
+    routes.takeDownComment,
+    { params: { id }, body: { reason } },
+    { label: 'Taking down a comment', text: reason, refresh: ALL_COMMENTS }
+  );

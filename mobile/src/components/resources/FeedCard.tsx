@@ -22,8 +22,19 @@ export default function FeedCard({ feed }: { feed: ResourceFeed }): ReactNode {
       {feed.checkedAt !== null && <Text variant="meta">Checked {dateAndTime(feed.checkedAt)}</Text>}
       {feed.lastError && <Banner rounded tone="red" icon="alert-circle" text={feed.lastError} />}
       <View style={styles.actions}>
-        <Button small variant="outline" label="Check now" loading={busy} onPress={() => run(() => refreshFeed(feed.id))} />
-        <Button small variant="plain" label="Remove" onPress={() => removeFeed(feed).catch(toastError)} />
+        <Button
+          small
+          variant="outline"
+          label="Check now"
+          loading={busy}
+          onPress={() => run(() => refreshFeed(feed.id))}
+        />
+        <Button
+          small
+          variant="plain"
+          label="Remove"
+          onPress={() => removeFeed(feed).catch(toastError)}
+        />
       </View>
     </Card>
   );

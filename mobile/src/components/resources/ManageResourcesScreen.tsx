@@ -23,14 +23,27 @@ export default function ManageResourcesScreen(): ReactNode {
   const [adding, setAdding] = useState(false);
   const feeds = usePagedQuery(resourceRoutes.feeds);
   const header = <Segments options={KINDS} value={kind} onChange={setKind} />;
-  const add = <IconButton icon="add" label={`Add a ${kind}`} variant="primary" onPress={() => setAdding(true)} />;
+  const add = (
+    <IconButton
+      icon="add"
+      label={`Add a ${kind}`}
+      variant="primary"
+      onPress={() => setAdding(true)}
+    />
+  );
   return (
     <Screen header={<Header title="External resources" parent="/admin" actions={add} />}>
       {kind === 'link' ? (
         <ResourceList
           header={header}
           actionFor={resource => (
-            <IconButton icon="trash" label={`Remove ${resource.title}`} variant="plain" color={colors.red} onPress={() => removeResource(resource).catch(toastError)} />
+            <IconButton
+              icon="trash"
+              label={`Remove ${resource.title}`}
+              variant="plain"
+              color={colors.red}
+              onPress={() => removeResource(resource).catch(toastError)}
+            />
           )}
         />
       ) : (
@@ -38,7 +51,11 @@ export default function ManageResourcesScreen(): ReactNode {
           query={feeds}
           header={header}
           renderItem={feed => <FeedCard key={feed.id} feed={feed} />}
-          empty={{ icon: 'logo-rss', title: 'No feeds yet', message: 'Add an RSS or Atom address, and its entries appear in the Square.' }}
+          empty={{
+            icon: 'logo-rss',
+            title: 'No feeds yet',
+            message: 'Add an RSS or Atom address, and its entries appear in the Square.',
+          }}
         />
       )}
       {adding && <AddSheet kind={kind} onClose={() => setAdding(false)} />}

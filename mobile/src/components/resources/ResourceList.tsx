@@ -38,7 +38,11 @@ export default function ResourceList({ header, actionFor }: Props): ReactNode {
           {actionFor?.(resource)}
         </Card>
       )}
-      empty={{ icon: 'globe', title: 'No external resources yet', message: 'Links from outside bodies appear here once your school adds them.' }}
+      empty={{
+        icon: 'globe',
+        title: 'No external resources yet',
+        message: 'Links from outside bodies appear here once your school adds them.',
+      }}
     />
   );
 }

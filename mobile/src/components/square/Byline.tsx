@@ -25,7 +25,9 @@ export default function Byline({ of: { author, org, createdAt, publishedAt } }: 
         <Text variant="label" weight="semibold" numberOfLines={1}>
           {org?.name ?? author.displayName}
         </Text>
-        <Text variant="meta">{[role, dateAndTime(publishedAt ?? createdAt)].filter(Boolean).join(' · ')}</Text>
+        <Text variant="meta">
+          {[role, dateAndTime(publishedAt ?? createdAt)].filter(Boolean).join(' · ')}
+        </Text>
       </View>
     </View>
   );

@@ -26,27 +26,63 @@ export default function CommentCard({ comment, canHide, children }: Props): Reac
   const isMine = author.id === account?.id;
   const canModerate = !isMine && status !== 'removed';
   const actions = [
-    isMine && ({ label: 'Delete', icon: 'trash', destructive: true, onPress: () => deleteComment(id) } as const),
-    canModerate && canHide && ({ label: status === 'hidden' ? 'Show again' : 'Hide', icon: 'eye-off', onPress: () => toggleHidden(comment) } as const),
-    canModerate && account?.profile?.isAdmin && ({ label: 'Take down', icon: 'ban', destructive: true, onPress: () => setSheet('reason') } as const),
+    isMine &&
+      ({
+        label: 'Delete',
+        icon: 'trash',
+        destructive: true,
+        onPress: () => deleteComment(id),
+      } as const),
+    canModerate &&
+      canHide &&
+      ({
+        label: status === 'hidden' ? 'Show again' : 'Hide',
+        icon: 'eye-off',
+        onPress: () => toggleHidden(comment),
+      } as const),
+    canModerate &&
+      account?.profile?.isAdmin &&
+      ({
+        label: 'Take down',
+        icon: 'ban',
+        destructive: true,
+        onPress: () => setSheet('reason'),
+      } as const),
   ];
   return (
-    <Card role="article" aria-label={`${comment.isAnswer ? 'Answer' : 'Comment'} by ${author.displayName}`}>
+    <Card
+      role="article"
+      aria-label={`${comment.isAnswer ? 'Answer' : 'Comment'} by ${author.displayName}`}
+    >
       <View style={styles.head}>
         <Byline of={comment} />
         {comment.isAnswer && <StatusPill small tone="green" label="Answer" />}
-        {status !== 'visible' && <StatusPill small tone="red" label={status === 'hidden' ? 'Hidden' : 'Removed'} />}
+        {status !== 'visible' && (
+          <StatusPill small tone="red" label={status === 'hidden' ? 'Hidden' : 'Removed'} />
+        )}
         {actions.some(Boolean) && (
-          <IconButton icon="ellipsis-horizontal" label="Comment options" variant="plain" onPress={() => setSheet('menu')} />
+          <IconButton
+            icon="ellipsis-horizontal"
+            label="Comment options"
+            variant="plain"
+            onPress={() => setSheet('menu')}
+          />
         )}
       </View>
       <Text selectable variant="message">
         {comment.body}
       </Text>
       {children}
-      {sheet === 'menu' && <ActionSheet visible title="Comment" actions={actions} onClose={close} />}
+      {sheet === 'menu' && (
+        <ActionSheet visible title="Comment" actions={actions} onClose={close} />
+      )}
       {sheet === 'reason' && (
-        <ReasonSheet action="Take down" targetId={id} onSubmit={reason => takeDownComment(id, reason)} onClose={close} />
+        <ReasonSheet
+          action="Take down"
+          targetId={id}
+          onSubmit={reason => takeDownComment(id, reason)}
+          onClose={close}
+        />
       )}
     </Card>
   );

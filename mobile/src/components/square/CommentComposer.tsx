@@ -11,7 +11,11 @@ import { addComment } from '@/store/square.store';
 import { colors, radius, sizes, space, typography } from '@/theme';
 
 export default function CommentComposer({ post }: { post: Post }): ReactNode {
-  const form = useForm(newComment.omit({ id: true }), { body: '', isAnswer: false }, { draft: `comment:${post.id}` });
+  const form = useForm(
+    newComment.omit({ id: true }),
+    { body: '', isAnswer: false },
+    { draft: `comment:${post.id}` }
+  );
   const { body, isAnswer } = form.values;
   const label = isAnswer ? 'Answer' : 'Comment';
   const send = form.submit(async comment => {
@@ -23,7 +27,12 @@ export default function CommentComposer({ post }: { post: Post }): ReactNode {
       <FormError message={form.errors.body ?? form.formError} />
       {post.isQuestion && (
         <ChipRow flush>
-          <Chip icon="checkmark-circle" label="This is an answer" selected={isAnswer} onPress={() => form.set('isAnswer', !isAnswer)} />
+          <Chip
+            icon="checkmark-circle"
+            label="This is an answer"
+            selected={isAnswer}
+            onPress={() => form.set('isAnswer', !isAnswer)}
+          />
         </ChipRow>
       )}
       <View style={styles.row}>
@@ -37,7 +46,13 @@ export default function CommentComposer({ post }: { post: Post }): ReactNode {
           onChangeText={text => form.set('body', text)}
           style={styles.input}
         />
-        <IconButton icon="send" label="Send" variant="primary" disabled={!body.trim() || form.submitting} onPress={send} />
+        <IconButton
+          icon="send"
+          label="Send"
+          variant="primary"
+          disabled={!body.trim() || form.submitting}
+          onPress={send}
+        />
       </View>
     </>
   );

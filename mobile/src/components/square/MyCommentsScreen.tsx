@@ -23,7 +23,11 @@ export default function MyCommentsScreen(): ReactNode {
             {comment.postTitle === null ? (
               <Text variant="meta">Its post is no longer shown.</Text>
             ) : (
-              <Touchable role="link" onPress={() => router.push(`/post/${comment.postId}`)} style={styles.link}>
+              <Touchable
+                role="link"
+                onPress={() => router.push(`/post/${comment.postId}`)}
+                style={styles.link}
+              >
                 <Text variant="label" color={colors.brand}>
                   On “{comment.postTitle}”
                 </Text>
@@ -31,7 +35,11 @@ export default function MyCommentsScreen(): ReactNode {
             )}
           </CommentCard>
         )}
-        empty={{ icon: 'chatbox-ellipses', title: 'No comments yet', message: 'Your comments and answers are listed here.' }}
+        empty={{
+          icon: 'chatbox-ellipses',
+          title: 'No comments yet',
+          message: 'Your comments and answers are listed here.',
+        }}
       />
     </Screen>
   );

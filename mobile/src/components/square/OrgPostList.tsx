@@ -12,13 +12,20 @@ interface Props {
 }
 
 export default function OrgPostList({ orgId, header, manage }: Props): ReactNode {
-  const posts = usePagedQuery(squareRoutes.orgPosts, { params: { id: orgId }, query: { show: manage ? 'all' : 'published' } });
+  const posts = usePagedQuery(squareRoutes.orgPosts, {
+    params: { id: orgId },
+    query: { show: manage ? 'all' : 'published' },
+  });
   return (
     <PagedList
       query={posts}
       header={header}
       renderItem={post => <PostCard post={post} />}
-      empty={{ icon: 'newspaper', title: 'No posts yet', message: "This account's posts appear here." }}
+      empty={{
+        icon: 'newspaper',
+        title: 'No posts yet',
+        message: "This account's posts appear here.",
+      }}
     />
   );
 }

@@ -35,7 +35,11 @@ export default function PostArticle({ post }: { post: Post }): ReactNode {
       <ImageGrid
         urls={images}
         over={(url, index) => (
-          <Touchable aria-label={`Image ${index + 1} of ${images.length}`} onPress={() => setViewed(url)} style={StyleSheet.absoluteFill} />
+          <Touchable
+            aria-label={`Image ${index + 1} of ${images.length}`}
+            onPress={() => setViewed(url)}
+            style={StyleSheet.absoluteFill}
+          />
         )}
       />
       {post.status === 'published' && (

@@ -27,7 +27,14 @@ export default function PostFacts({ post }: { post: PostSummary }): ReactNode {
         </ChipRow>
       )}
       {reviewNote && <Text color={colors.red}>Reason: {reviewNote}</Text>}
-      {event && <Banner rounded tone="brand" icon="calendar" text={`${dateAndTime(event.startsAt)} · ${event.place}`} />}
+      {event && (
+        <Banner
+          rounded
+          tone="brand"
+          icon="calendar"
+          text={`${dateAndTime(event.startsAt)} · ${event.place}`}
+        />
+      )}
     </>
   );
 }

@@ -19,7 +19,11 @@ export default function PostMenu({ post }: { post: Post }): ReactNode {
   const report = (reason: string): Promise<void> => reportPost(id, reason).then(goBack);
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label="Post options" onPress={() => setSheet('menu')} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="Post options"
+        onPress={() => setSheet('menu')}
+      />
       {sheet === 'menu' && (
         <ActionSheet
           visible
@@ -27,15 +31,40 @@ export default function PostMenu({ post }: { post: Post }): ReactNode {
           onClose={close}
           actions={[
             status === 'published' &&
-              post.author.id !== account?.id && { label: reported ? 'Reported' : 'Report', icon: 'flag', disabled: reported, onPress: () => setSheet('Report') },
-            canReview && status !== 'published' && { label: 'Approve', icon: 'checkmark-circle', onPress: () => approvePost(id) },
-            canReview && { label: refusal, icon: 'ban', destructive: true, onPress: () => setSheet(refusal) },
-            post.canDelete && { label: 'Delete', icon: 'trash', destructive: true, onPress: async () => (await deletePost(id)) && goBack() },
+              post.author.id !== account?.id && {
+                label: reported ? 'Reported' : 'Report',
+                icon: 'flag',
+                disabled: reported,
+                onPress: () => setSheet('Report'),
+              },
+            canReview &&
+              status !== 'published' && {
+                label: 'Approve',
+                icon: 'checkmark-circle',
+                onPress: () => approvePost(id),
+              },
+            canReview && {
+              label: refusal,
+              icon: 'ban',
+              destructive: true,
+              onPress: () => setSheet(refusal),
+            },
+            post.canDelete && {
+              label: 'Delete',
+              icon: 'trash',
+              destructive: true,
+              onPress: async () => (await deletePost(id)) && goBack(),
+            },
           ]}
         />
       )}
       {sheet && sheet !== 'menu' && (
-        <ReasonSheet action={sheet} targetId={id} onSubmit={sheet === 'Report' ? report : reason => takeDownPost(id, reason)} onClose={close} />
+        <ReasonSheet
+          action={sheet}
+          targetId={id}
+          onSubmit={sheet === 'Report' ? report : reason => takeDownPost(id, reason)}
+          onClose={close}
+        />
       )}
     </>
   );

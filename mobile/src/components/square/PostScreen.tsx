@@ -15,7 +15,7 @@ import PostMenu from './PostMenu';
 export default function PostScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery(squareRoutes.post, { params: { id } });
-  const comments = usePagedQuery(squareRoutes.comments, { params: { id } });
+  const comments = usePagedQuery(squareRoutes.comments, { params: { id }, query: {} });
   const post = query.data?.post;
   const isOpen = post?.status === 'published';
   async function refresh(): Promise<void> {
@@ -24,18 +24,28 @@ export default function PostScreen(): ReactNode {
   return (
     <Screen
       scroll={!post}
-      header={<Header title={post?.isQuestion ? 'Question' : 'Post'} parent="/square" actions={post && <PostMenu post={post} />} />}
+      header={
+        <Header
+          title={post?.isQuestion ? 'Question' : 'Post'}
+          parent="/square"
+          actions={post && <PostMenu post={post} />}
+        />
+      }
       footer={isOpen && <CommentComposer post={post} />}
     >
       {post ? (
         <PagedList
           query={{ ...comments, refresh }}
           header={<PostArticle post={post} />}
-          renderItem={comment => <CommentCard key={comment.id} comment={comment} canHide={post.canHideComments} />}
+          renderItem={comment => (
+            <CommentCard key={comment.id} comment={comment} canHide={post.canHideComments} />
+          )}
           empty={{
             icon: 'chatbox-ellipses',
             title: post.isQuestion ? 'No answers yet' : 'No comments yet',
-            message: isOpen ? 'Be the first to write one.' : 'Comments are open while a post is published.',
+            message: isOpen
+              ? 'Be the first to write one.'
+              : 'Comments are open while a post is published.',
           }}
         />
       ) : (

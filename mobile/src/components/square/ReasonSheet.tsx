@@ -18,7 +18,10 @@ interface Props {
 export default function ReasonSheet({ action, targetId, onSubmit, onClose }: Props): ReactNode {
   const form = useForm(reasonGiven, { reason: '' }, { draft: `reason:${targetId}` });
   const submit = form.submit(({ reason }) => onSubmit(reason).then(onClose));
-  const hint = action === 'Report' ? 'Only school admins see it, without your name.' : 'The author will see it.';
+  const hint =
+    action === 'Report'
+      ? 'Only school admins see it, without your name.'
+      : 'The author will see it.';
   return (
     <Sheet
       visible

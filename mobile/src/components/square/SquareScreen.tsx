@@ -11,7 +11,12 @@ import Screen from '@/components/ui/Screen';
 import Feed from './Feed';
 
 const PAGES = {
-  Feed: <Feed route={squareRoutes.feed} about="Posts from the square and from the accounts that you follow appear here." />,
+  Feed: (
+    <Feed
+      route={squareRoutes.feed}
+      about="Posts from the square and from the accounts that you follow appear here."
+    />
+  ),
   Accounts: <AccountsTab />,
   'External resources': <ResourceList />,
 };
@@ -20,7 +25,14 @@ type PageName = keyof typeof PAGES;
 export default function SquareScreen(): ReactNode {
   const router = useRouter();
   const [page, setPage] = useState<PageName>('Feed');
-  const compose = <IconButton icon="add" label="New post" variant="primary" onPress={() => router.push('/compose')} />;
+  const compose = (
+    <IconButton
+      icon="add"
+      label="New post"
+      variant="primary"
+      onPress={() => router.push('/compose')}
+    />
+  );
   return (
     <Screen
       tab
@@ -28,7 +40,12 @@ export default function SquareScreen(): ReactNode {
         <Header large title="Square" actions={compose}>
           <ChipRow wrap>
             {(Object.keys(PAGES) as PageName[]).map(name => (
-              <Chip key={name} label={name} selected={name === page} onPress={() => setPage(name)} />
+              <Chip
+                key={name}
+                label={name}
+                selected={name === page}
+                onPress={() => setPage(name)}
+              />
             ))}
           </ChipRow>
         </Header>

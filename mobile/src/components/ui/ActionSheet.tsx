@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { toastError } from '@/store/feedback.store';
 import type { IconName } from './Icon';
 import Row from './Row';
 import Sheet from './Sheet';
@@ -21,7 +22,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** A menu. It closes itself and then runs the chosen action. */
+/** A menu. It closes itself and then runs the chosen action, whose failure becomes a toast. */
 export default function ActionSheet({ visible, title, actions, onClose }: Props): ReactNode {
   // iOS refuses to open a dialog or a picker while this sheet is still leaving.
   const [waiting, setWaiting] = useState<SheetAction>();
@@ -29,7 +30,7 @@ export default function ActionSheet({ visible, title, actions, onClose }: Props)
   function run(action: SheetAction): void {
     setWaiting(undefined);
     onClose();
-    action.onPress();
+    Promise.resolve(action.onPress()).catch(toastError);
   }
 
   return (

@@ -21,7 +21,10 @@ export default function ModerationScreen(): ReactNode {
   const [queue, setQueue] = useState<'pending' | 'reported'>('pending');
   const setting = useQuery(squareRoutes.moderation).data;
   const posts = usePagedQuery(squareRoutes.reviewQueue, { query: { queue } });
-  const options = QUEUES.map(({ value, label }) => ({ value, label: posts.data ? `${label} (${posts.data[value]})` : label }));
+  const options = QUEUES.map(({ value, label }) => ({
+    value,
+    label: posts.data ? `${label} (${posts.data[value]})` : label,
+  }));
   const header = (
     <>
       {setting && (
@@ -43,7 +46,12 @@ export default function ModerationScreen(): ReactNode {
         query={posts}
         header={header}
         renderItem={item => <ReviewCard key={item.id} item={item} />}
-        empty={{ icon: 'shield-checkmark', tone: 'green', title: `No ${queue} posts`, message: 'There is nothing here to review.' }}
+        empty={{
+          icon: 'shield-checkmark',
+          tone: 'green',
+          title: `No ${queue} posts`,
+          message: 'There is nothing here to review.',
+        }}
       />
     </Screen>
   );

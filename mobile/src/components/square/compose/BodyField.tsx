@@ -12,7 +12,12 @@ interface Props {
   onChangeText: (text: string) => void;
 }
 
-const FORMATS: Record<Format, string> = { bold: 'Bold', italic: 'Italic', list: 'List', link: 'Link' };
+const FORMATS: Record<Format, string> = {
+  bold: 'Bold',
+  italic: 'Italic',
+  list: 'List',
+  link: 'Link',
+};
 
 export default function BodyField({ value, error, onChangeText }: Props): ReactNode {
   const input = useRef<TextInput>(null);
@@ -21,7 +26,11 @@ export default function BodyField({ value, error, onChangeText }: Props): ReactN
   const [placed, setPlaced] = useState<Selection>();
 
   function format(kind: Format): void {
-    const { text, selection } = applyFormat(value, selected.current ?? { start: value.length, end: value.length }, kind);
+    const { text, selection } = applyFormat(
+      value,
+      selected.current ?? { start: value.length, end: value.length },
+      kind
+    );
     onChangeText(text);
     selected.current = selection;
     setPlaced(selection);

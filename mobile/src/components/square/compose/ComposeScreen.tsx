@@ -65,18 +65,31 @@ export default function ComposeScreen(): ReactNode {
   return (
     <Screen
       scroll
-      header={<Header title="New post" subtitle={form.dirty ? 'Your draft is kept' : undefined} parent="/square" />}
+      header={
+        <Header
+          title="New post"
+          subtitle={form.dirty ? 'Your draft is kept' : undefined}
+          parent="/square"
+        />
+      }
       footer={
         <>
           <FormError message={form.formError ?? errors.images ?? errors.orgId} />
-          <Button label={moderated ? 'Send for review' : 'Publish'} loading={form.submitting} onPress={submit} />
+          <Button
+            label={moderated ? 'Send for review' : 'Publish'}
+            loading={form.submitting}
+            onPress={submit}
+          />
         </>
       }
     >
       {orgs.length > 0 && (
         <ChoiceField
           label="Post as"
-          options={[{ value: '', label: 'Myself' }, ...orgs.map(org => ({ value: org.id, label: org.name }))]}
+          options={[
+            { value: '', label: 'Myself' },
+            ...orgs.map(org => ({ value: org.id, label: org.name })),
+          ]}
           value={values.orgId}
           onChange={id => set('orgId', id)}
         />
@@ -86,15 +99,40 @@ export default function ComposeScreen(): ReactNode {
       <ImagesField images={images} onChange={chosen => set('images', chosen)} />
       <Section>
         {values.orgId !== '' && (
-          <SwitchRow title="Also send as a notice" subtitle="To every follower, once it is published" value={values.sendNotice} onChange={on => set('sendNotice', on)} />
+          <SwitchRow
+            title="Also send as a notice"
+            subtitle="To every follower, once it is published"
+            value={values.sendNotice}
+            onChange={on => set('sendNotice', on)}
+          />
         )}
-        <SwitchRow title="This is a question" subtitle="Answers are listed first" value={values.isQuestion} onChange={on => set('isQuestion', on)} />
-        <SwitchRow title="This is an event" subtitle="With a date and a place" value={event !== null} onChange={on => set('event', on ? { startsAt: null, place: '' } : null)} />
+        <SwitchRow
+          title="This is a question"
+          subtitle="Answers are listed first"
+          value={values.isQuestion}
+          onChange={on => set('isQuestion', on)}
+        />
+        <SwitchRow
+          title="This is an event"
+          subtitle="With a date and a place"
+          value={event !== null}
+          onChange={on => set('event', on ? { startsAt: null, place: '' } : null)}
+        />
       </Section>
       {event && (
         <>
-          <DateTimeField label="Starts" value={event.startsAt} error={errors['event.startsAt']} onChange={startsAt => set('event', { ...event, startsAt })} />
-          <Field label="Place" value={event.place} error={errors['event.place']} onChangeText={place => set('event', { ...event, place })} />
+          <DateTimeField
+            label="Starts"
+            value={event.startsAt}
+            error={errors['event.startsAt']}
+            onChange={startsAt => set('event', { ...event, startsAt })}
+          />
+          <Field
+            label="Place"
+            value={event.place}
+            error={errors['event.place']}
+            onChangeText={place => set('event', { ...event, place })}
+          />
         </>
       )}
     </Screen>

@@ -22,7 +22,14 @@ export default function ImagesField({ images, onChange }: Props): ReactNode {
     <>
       <ImageGrid
         urls={images.map(image => image.uri)}
-        over={(uri, index) => <IconButton icon="close" label={`Remove image ${index + 1}`} disabled={busy} onPress={() => remove(uri)} />}
+        over={(uri, index) => (
+          <IconButton
+            icon="close"
+            label={`Remove image ${index + 1}`}
+            disabled={busy}
+            onPress={() => remove(uri)}
+          />
+        )}
       />
       <Button
         variant="outline"
