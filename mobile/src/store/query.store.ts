@@ -1,4 +1,5 @@
 // The cache of everything that is read over REST outside the messaging engine.
+import { conversationRoutes } from '@campus/contract/conversations';
 import type { Page, Route, RouteReply } from '@campus/contract/http';
 import { messageRoutes } from '@campus/contract/messages';
 import { SECOND } from '@campus/contract/time';
@@ -18,6 +19,12 @@ export interface QueryEntry {
 
 const MAX_ENTRIES = 100;
 const GONE_STATUSES = [403, 404];
+/** On disk, a message's text would outlive its deletion in the conversation. */
+const NEVER_SAVED = [
+  messageRoutes.mine,
+  messageRoutes.readDetail,
+  conversationRoutes.trackedAndPinned,
+];
 
 export const useQueries = create<Record<string, QueryEntry>>(() => ({}));
 
@@ -97,8 +104,7 @@ function trim(): [string, unknown][] {
     .filter(([key], rank) => rank < MAX_ENTRIES || watched.has(key));
   if (entries.length >= MAX_ENTRIES) useQueries.setState(Object.fromEntries(entries), true);
   return entries.flatMap(([key, { replies }]) =>
-    // On disk, a message's text would outlive its deletion in the conversation.
-    replies && !isOf(messageRoutes.mine, key) ? [[key, replies[0]]] : []
+    replies && !NEVER_SAVED.some(route => isOf(route, key)) ? [[key, replies[0]]] : []
   );
 }
 
