@@ -12,10 +12,10 @@ const UNUSED_ON_THE_WEB = [
   /\/axios\/lib\/adapters\/fetch/,
   /\/react-native-web\/.*\/(Animated)?(FlatList|SectionList|Virtualized\w*List)\b/,
   /\/react-native-web\/dist\/exports\/(Touchable\w*|CheckBox|Picker|ProgressBar|ImageBackground)\//,
-  // The router's own headers, tab bar and site map: the app draws its own.
+  // The router's own headers, tab bar, site map and error page: the app draws its own.
   /\/expo-router\/.*\/elements\/(Badge|Button|Label\/Label|PlatformPressable)\.js/,
   /\/expo-router\/.*\/elements\/Header\/Header(BackButton|Background|Button|Title)?\.js/,
-  /\/expo-router\/.*\/views\/(BottomTabItem|Sitemap)\.js/,
+  /\/expo-router\/.*\/views\/(BottomTabItem|Sitemap|ErrorBoundary)\.js/,
 ];
 
 const config = getDefaultConfig(__dirname);

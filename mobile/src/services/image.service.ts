@@ -5,7 +5,6 @@ import { newId } from '@/lib/ids';
 import { fileNameOf, localImageUri, type LocalImage } from '@/lib/local-image';
 import { call } from './api';
 import { keepFile, readFile, removeFile } from './image-files.service';
-import { pickCompressed } from './image-picker.service';
 
 export type { LocalImage };
 
@@ -18,6 +17,7 @@ export function pickImagesFor(accountId: string): void {
 
 /** Resolves with none if the person cancels. Throws, with a message to show, on a bad file. */
 export async function pickImages(limit: number): Promise<LocalImage[]> {
+  const { pickCompressed } = await import('./image-picker.service');
   const picked = await pickCompressed(limit);
   return Promise.all(
     picked.map(async ({ uri, width, height }) => {

@@ -9,6 +9,7 @@ async function fetchAll(): Promise<void> {
   const files = routeFiles.keys();
   const inOrder = new Set([...files.filter(file => FIRST.test(file)), ...files]);
   try {
+    await import('./image-picker.service');
     for (const file of inOrder) await routeFiles(file);
   } catch {
     window.addEventListener('online', fetchAll, { once: true });
