@@ -222,3 +222,22 @@ test('says so when I am removed from a conversation, or it does not exist', asyn
   await button(page, 'Back to Messages').click();
   await expect(page.getByRole('heading', { name: 'Messages', exact: true })).toBeVisible();
 });
+
+test("the header's menu mutes and pins the conversation", async ({ campus, openAs }) => {
+  const { mei, id } = await addCourse(campus);
+  const page = await openAs(mei);
+  await openConversation(page, id);
+  for (const name of [
+    'Conversation options',
+    'Mute',
+    'For 1 hour',
+    'Conversation options',
+    'Pin conversation',
+  ]) {
+    await button(page, name).click();
+  }
+  await expect(page.getByText('Course group · 3 members · Muted')).toBeVisible();
+  await expect
+    .poll(() => onServer(mei, id))
+    .toMatchObject({ pinned: true, mutedUntil: expect.any(Number) });
+});

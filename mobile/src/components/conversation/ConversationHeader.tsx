@@ -1,24 +1,18 @@
-import type { Conversation, GroupType } from '@campus/contract/conversations';
+import type { Conversation } from '@campus/contract/conversations';
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { describeGroup } from '@/components/groups/group-labels';
+import MuteSheet from '@/components/inbox/MuteSheet';
 import ActionSheet from '@/components/ui/ActionSheet';
 import Header from '@/components/ui/Header';
 import IconButton from '@/components/ui/IconButton';
-import { plural } from '@/lib/plural';
 import type { Thread } from '@/services/messaging/types';
 import { messaging } from '@/store/messaging.store';
-
-const GROUP_NAMES: Record<GroupType, string> = {
-  class: 'Class group',
-  office: 'Office group',
-  course: 'Course group',
-  custom: 'Group',
-};
 
 function describe({ kind, groupType, memberCount }: Conversation): string[] {
   if (kind === 'direct') return [];
   if (kind === 'channel') return ['Notices'];
-  return [GROUP_NAMES[groupType ?? 'custom'], plural(memberCount, 'member')];
+  return [describeGroup(groupType ?? 'custom', memberCount)];
 }
 
 export default function ConversationHeader({ thread }: { thread: Thread }): ReactNode {
@@ -63,6 +57,11 @@ export default function ConversationHeader({ thread }: { thread: Thread }): Reac
               onPress: () => router.push(`/conversation/${id}/tracked`),
             },
             {
+              label: row.muted ? 'Unmute' : 'Mute',
+              icon: row.muted ? 'notifications' : 'notifications-off',
+              onPress: () => (row.muted ? messaging().unmute(id) : setSheet('mute')),
+            },
+            {
               label: row.pinned ? 'Unpin conversation' : 'Pin conversation',
               icon: 'tack',
               onPress: () => messaging().pinConversation(id, !row.pinned),
@@ -70,6 +69,7 @@ export default function ConversationHeader({ thread }: { thread: Thread }): Reac
           ]}
         />
       )}
+      {sheet === 'mute' && <MuteSheet visible conversation={row} onClose={close} />}
     </>
   );
 }

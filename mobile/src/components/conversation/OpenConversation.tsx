@@ -1,10 +1,10 @@
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import ConnectionBanner from '@/components/inbox/ConnectionBanner';
 import ImageViewer from '@/components/ui/ImageViewer';
 import Screen from '@/components/ui/Screen';
 import { useTimeline } from '@/hooks/useTimeline';
 import type { Thread, TimelineEntry } from '@/services/messaging/types';
 import Composer from './composer/Composer';
-import ConnectionBanner from './ConnectionBanner';
 import ConversationHeader from './ConversationHeader';
 import { imageOf, type MessageHost } from './message/message-host';
 import MessageMenu from './message/MessageMenu';
@@ -52,7 +52,7 @@ export default function OpenConversation({ thread, openAt }: Props): ReactNode {
       }
     >
       {newestPin && <PinBar message={newestPin} onJump={jumpTo} />}
-      <ConnectionBanner canSend={canSend} />
+      <ConnectionBanner />
       <TimelineView
         timeline={timeline}
         host={host}

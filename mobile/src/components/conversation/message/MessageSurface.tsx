@@ -1,4 +1,4 @@
-import type { ReactNode, SyntheticEvent } from 'react';
+import { useRef, type ReactNode, type SyntheticEvent } from 'react';
 import { Platform, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { clockTime } from '@/lib/time';
 import type { TimelineEntry } from '@/services/messaging/types';
@@ -34,9 +34,15 @@ function labelOf(entry: TimelineEntry): string {
 
 /** A bubble or card, whose menu opens by long press, right click, keyboard or screen reader. */
 export default function MessageSurface({ entry, onMenu, style, children }: Props): ReactNode {
+  // Noted beforehand, because on a Mac the right click itself selects the word under it.
+  const hadSelection = useRef(false);
+  function onPointerDown(): void {
+    hadSelection.current = getSelection()?.isCollapsed === false;
+  }
+
   function onContextMenu(event: SyntheticEvent): void {
     // The browser's own menu is the useful one on a link or on selected text.
-    if ((event.target as Element).closest('a') || getSelection()?.isCollapsed === false) return;
+    if ((event.target as Element).closest('a') || hadSelection.current) return;
     event.preventDefault();
     onMenu();
   }
@@ -44,7 +50,7 @@ export default function MessageSurface({ entry, onMenu, style, children }: Props
   const hasMenu = !isDeleted(entry);
   const menuProps =
     Platform.OS === 'web'
-      ? { onContextMenu }
+      ? { onPointerDown, onContextMenu }
       : { accessibilityActions: MENU_ACTIONS, onAccessibilityAction: onMenu };
   return (
     <Pressable

@@ -1,6 +1,6 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import type { TimelineControls, TimelineState } from '@/services/messaging/types';
 import type { MessageHost } from '../message/message-host';
 import MessageItem from '../message/MessageItem';
@@ -43,6 +43,8 @@ export default function MessageList({
   const { hasOlder, hasNewer, older, newer, loadOlder, loadNewer, reportVisible } = timeline;
   const list = useRef<List>(null);
   const [firstRow] = useState(topRow);
+  // Its first frame holds only the rows from `firstRow` down, and they may not be in place yet.
+  const [laidOut, setLaidOut] = useState(false);
   const startAtEnd = firstRow === rows.length - 1 && timeline.anchor.kind === 'latest';
   const follower = useFollowLatest(list, { startAtEnd, hasNewer, watched });
 
@@ -86,6 +88,8 @@ export default function MessageList({
     <FlashList
       ref={list}
       testID="timeline"
+      style={laidOut ? undefined : styles.unready}
+      onLoad={() => setLaidOut(true)}
       data={rows}
       keyExtractor={keyOf}
       getItemType={typeOf}
@@ -111,3 +115,7 @@ export default function MessageList({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  unready: { opacity: 0 },
+});
