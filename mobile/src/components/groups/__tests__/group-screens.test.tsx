@@ -1,6 +1,6 @@
 import { groupRoutes, peopleRoutes } from '@campus/contract/groups';
 import { member, refusal, renderScreen, serve } from '@testing/render';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
 import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
@@ -41,8 +41,10 @@ function groupAs(myRole: 'owner' | 'member', more = {}) {
   return { group: { ...summary, myRole, can, placeCount: 0, joinUrl, ...more } };
 }
 
-const press = async (name: string | RegExp, role: 'button' | 'checkbox' = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+async function press(name: string | RegExp, role: 'button' | 'checkbox' = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
+}
 
 describe('New group', () => {
   test('a student makes a course or custom group of chosen people', async () => {
