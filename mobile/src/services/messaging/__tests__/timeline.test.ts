@@ -30,7 +30,7 @@ test('the position follows my reading, only forward, in few writes', async ({ ca
   const phone = await deviceOf(campus, ben);
   const timeline = await phone.open(group);
 
-  timeline.reportVisible(range(25, 30));
+  timeline.reportVisible(range(20, 25));
   expect(phone.counts(group).red).toBe(30);
   for (const top of [...range(1, 15), 3]) timeline.reportVisible(range(top, top + 5));
   expect(phone.counts(group).red).toBe(10);
@@ -38,6 +38,16 @@ test('the position follows my reading, only forward, in few writes', async ({ ca
   expect(phone.network.sent('conversation:read').map(it => it.seq)).toEqual([20]);
 
   await timeline.jumpToLatest();
+  expect(phone.counts(group).red).toBe(0);
+});
+
+test('reaching the end reads everything, even if the first unread was never reported', async ({
+  campus,
+}) => {
+  const { ann, ben, group } = await classroom(campus);
+  await flood(campus, ann, group, 30);
+  const phone = await deviceOf(campus, ben);
+  (await phone.open(group)).reportVisible(range(25, 30));
   expect(phone.counts(group).red).toBe(0);
 });
 

@@ -3,19 +3,24 @@ import type { Change } from '../pending-change';
 import type { Thread, TimelineEntry } from '../types';
 import { firstUnreadSeq } from '../views/unread';
 
+interface ShelfJump {
+  seq: number;
+  /** The conversation's last message at the time. */
+  lastSeq: number;
+}
+
 export class Reading {
   visible: readonly number[] = [];
   /** The position follows the view once I have met the first unread message or the latest. */
   private following = false;
-  private anchor = { seq: 0, reached: false };
-  /** The last message at the time of a jump from the shelf, while that jump is still in view. */
-  private jumpedWithLast: number | null = null;
+  /** A jump from the shelf holds the position until I scroll away or read something newer. */
+  private jump: ShelfJump | null = null;
 
-  /** The list is about to move to `seq`, so what it showed before says nothing any more. */
-  startAt(seq: number, jumpedWithLast: number | null = null): void {
+  /** The list is about to move, so what it showed before says nothing any more. */
+  restart(jump: ShelfJump | null): void {
+    this.visible = [];
     this.following = false;
-    this.anchor = { seq, reached: false };
-    this.jumpedWithLast = jumpedWithLast;
+    this.jump = jump;
   }
 
   changesFor(thread: Thread, entries: readonly TimelineEntry[]): Change[] {
@@ -37,16 +42,13 @@ export class Reading {
 
   private follows({ conversation }: Thread, top: number, bottom: number): boolean {
     if (this.following) return true;
-    const anchorInView = top <= this.anchor.seq && this.anchor.seq <= bottom;
-    // A list can show its end for a moment before it scrolls to where it was sent.
-    this.anchor.reached ||= anchorInView;
-    if (this.jumpedWithLast !== null) {
-      if (!this.anchor.reached || (anchorInView && bottom <= this.jumpedWithLast)) return false;
-      this.jumpedWithLast = null;
+    if (this.jump) {
+      const { seq, lastSeq } = this.jump;
+      if (top <= seq && seq <= bottom && bottom <= lastSeq) return false;
+      this.jump = null;
     }
     this.following =
-      top <= (firstUnreadSeq(conversation) ?? Infinity) ||
-      (this.anchor.reached && bottom === conversation.lastSeq);
+      top <= (firstUnreadSeq(conversation) ?? Infinity) || bottom === conversation.lastSeq;
     return this.following;
   }
 }

@@ -158,7 +158,7 @@ export class ConversationTimeline implements Timeline {
     const isOpen = this.state.entries.some(({ message }) => message.seq === seq);
     if (!isOpen) this.window.moveTo(seq, lastSeq);
     const fromShelf = anchor.kind === 'message' && isShelfTarget(thread, seq);
-    this.reading.startAt(seq, fromShelf ? lastSeq : null);
+    this.reading.restart(fromShelf ? { seq, lastSeq } : null);
     this.refresh({
       status: 'ready',
       anchor: anchor.kind === 'latest' ? { ...anchor } : { ...anchor, seq },
