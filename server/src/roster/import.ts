@@ -1,8 +1,7 @@
 // Applies a roster file in many short writes. Each leaves its people complete, so after an
 // interruption the same file finishes the job.
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Listing, RosterPreview, Tally } from '@campus/contract/roster';
-import { groupBy } from 'es-toolkit';
+import type { RosterPreview, Tally } from '@campus/contract/roster';
 import { anAdminOf } from '../admin/last-admin';
 import { restoreEntries, suspendEntries } from '../admin/standing';
 import type { Context } from '../context';
@@ -11,6 +10,7 @@ import { invalid } from '../http/refusal';
 import { addClass, addUnit, readCatalogue } from './catalogue';
 import { planImport, type ImportPlan, type PlanOptions } from './plan';
 import { saveListings } from './save';
+import { inSavingOrder } from './save-order';
 
 export interface ApplyOptions {
   /** Owns the new classes and organisations. By default, the longest-standing school admin. */
@@ -27,10 +27,6 @@ export function describeProblems({ count, examples }: Tally): string {
   const more = count > examples.length ? [`And ${count - examples.length} more.`] : [];
   return ['Nothing was imported.', ...examples, ...more].join('\n');
 }
-
-/** Classmates are saved together, so that each group is changed once and not once a person. */
-const byClass = (listings: Listing[]): Listing[] =>
-  Object.values(groupBy(listings, listing => `class ${listing.classes?.[0]}`)).flat();
 
 export async function applyPlan(
   ctx: Context,
@@ -74,7 +70,9 @@ export async function applyPlan(
     for (const name of names) await addClass(tx, catalogue, name, owner);
   });
   const catalogue = await readCatalogue(ctx.db, schoolId);
-  await inShortWrites(byClass(toSave), (tx, listings) => saveListings(tx, catalogue, listings));
+  await inShortWrites(await inSavingOrder(toSave), (tx, listings) =>
+    saveListings(tx, catalogue, listings)
+  );
   await inShortWrites(toRestore, (tx, ids) => restoreEntries(tx, schoolId, ids));
   await inShortWrites(toSuspend, (tx, ids) => suspendEntries(tx, schoolId, ids, 'left'));
 }

@@ -10,6 +10,7 @@ import {
   type NewRosterOrg,
   type RosterPreview,
 } from '@campus/contract/roster';
+import { pick } from 'es-toolkit';
 import { lastAdminRefusal } from '../admin/last-admin';
 import type { Db } from '../db/schema';
 import { chunksOf } from '../db/values';
@@ -37,6 +38,7 @@ export interface ImportPlan {
   schoolId: string;
   preview: RosterPreview;
   newClasses: string[];
+  /** For an existing entry, without the optional fields that stay as they are. */
   toSave: Listing[];
   /** Entry ids. */
   toRestore: string[];
@@ -135,8 +137,10 @@ export async function planImport(
 
   function matchListed(entry: StoredEntry, listing: Listing): void {
     unmatched.delete(entry.memberNo);
-    const changes = changedFields(listing, entry, catalogue).map(field => FIELD_LABELS[field]);
-    if (changes.length) plan.toSave.push(listing);
+    const fields = changedFields(listing, entry, catalogue);
+    const changes = fields.map(field => FIELD_LABELS[field]);
+    if (fields.length)
+      plan.toSave.push(pick(listing, ['memberNo', 'realName', 'email', ...fields]));
     if (entry.leftRoster) {
       plan.toRestore.push(entry.id);
       changes.push('no longer suspended');

@@ -49,8 +49,8 @@ function optional(
 const shown = (text: string): string => `"${text.length > 40 ? `${text.slice(0, 40)}…` : text}"`;
 
 function damageIn(text: string, column: Column): string | undefined {
-  if (text.includes('\ufffd')) {
-    return `${shown(text)} has characters that cannot be read. Choose another encoding.`;
+  if (/[\ufffd\p{Cc}]/u.test(text)) {
+    return `${shown(text)} has characters that cannot be read. Check the encoding.`;
   }
   if (column === 'realName' && /^[?\s]+$/.test(text)) {
     return `The name was saved as ${shown(text)}. Save the file again as UTF-8 or .xlsx.`;

@@ -108,7 +108,11 @@ export async function saveListings(
   const { schoolId } = catalogue;
   const numbers = listings.map(listing => listing.memberNo);
   const rows = await selectEntries(tx.db, schoolId).where('memberNo', 'in', numbers).execute();
-  const stored = new Map((await withClassesAndUnits(tx.db, rows)).map(row => [row.memberNo, row]));
+  // Reading classes and units is the larger part, and a new term often changes only grades.
+  const entries = listings.some(({ classes, orgs, role }) => classes ?? orgs ?? role)
+    ? await withClassesAndUnits(tx.db, rows)
+    : rows.map(row => ({ ...row, classes: [], units: [] }));
+  const stored = new Map<string, StoredEntry>(entries.map(entry => [entry.memberNo, entry]));
   const edits = listings.map(listing => {
     const before = stored.get(listing.memberNo) ?? blankEntry(schoolId, listing);
     return { listing, before, fields: changedFields(listing, before, catalogue) };
