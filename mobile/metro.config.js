@@ -16,6 +16,9 @@ const UNUSED_ON_THE_WEB = [
   /\/expo-router\/.*\/elements\/(Badge|Button|Label\/Label|PlatformPressable)\.js/,
   /\/expo-router\/.*\/elements\/Header\/Header(BackButton|Background|Button|Title)?\.js/,
   /\/expo-router\/.*\/views\/(BottomTabItem|Sitemap|ErrorBoundary)\.js/,
+  // Its <Link>, toolbars and other navigators: the app navigates with `router`.
+  /\/expo-router\/build\/link\/(ExpoLink|preview\/HrefPreview)\.js/,
+  /\/expo-router\/build\/(layouts\/(stack-utils\/toolbar|experimental-stack)|standard-navigation)\//,
 ];
 
 const config = getDefaultConfig(__dirname);
