@@ -32,9 +32,9 @@ export const ENCODINGS = Object.keys(ENCODING_LABELS) as Encoding[];
 const MAX_NAMES_PER_ENTRY = 50;
 const GRADE_RULE = 'The grade must be a whole number, such as 3.';
 
-const names = (label: string, maxLength: number): z.ZodArray<z.ZodString> =>
+const names = (name: z.ZodString): z.ZodArray<z.ZodString> =>
   z
-    .array(text(label, maxLength).regex(/^[^|\r\n]*$/, `${label} cannot hold "|" or a line break.`))
+    .array(name.regex(/^[^|\r\n]*$/, 'The name cannot hold "|" or a line break.'))
     .max(MAX_NAMES_PER_ENTRY, `One person can be listed in at most ${MAX_NAMES_PER_ENTRY}.`);
 
 /** Reads `A|B`, which is how a file or a form lists several classes or organisations. */
@@ -53,8 +53,8 @@ export const listing = z.object({
   grade: z.int(GRADE_RULE).min(0, GRADE_RULE).max(9999, GRADE_RULE).nullish(),
   major: text('The major', 100).nullish(),
   stage: z.enum(STAGES, 'The stage must be undergrad, master, phd or staff.').nullish(),
-  classes: names('A class name', groupName.maxLength!).optional(),
-  orgs: names("An organisation's name", MAX_ORG_NAME_LENGTH).optional(),
+  classes: names(groupName).optional(),
+  orgs: names(text('The name', MAX_ORG_NAME_LENGTH)).optional(),
 });
 export type Listing = z.infer<typeof listing>;
 
