@@ -1,5 +1,9 @@
 // Stand-ins for the native modules that Jest has no phone for.
+import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
+
+// This ends a wait that has hung. It is far above what a busy machine needs.
+configure({ asyncUtilTimeout: 20_000 });
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')

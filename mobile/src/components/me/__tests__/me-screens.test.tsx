@@ -116,7 +116,7 @@ describe('My messages', () => {
     serve(messageRoutes.mine, { items: [sent('old', 2 * DAY)], nextCursor: null });
     fireEvent.press(screen.getByRole('button', { name: 'Delete message' }));
     press('Delete');
-    await waitFor(() => expect(screen.queryByText('The recent message')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('The recent message')).not.toBeOnTheScreen());
     expect(remove.mock.calls[0][0].url).toBe('/messages/recent');
   });
 
