@@ -27,6 +27,9 @@ interface Props {
 
 const SCREENS_AHEAD = 2;
 const FROM_BOTTOM = { startRenderingFromBottom: true };
+const DRAW_DISTANCE = 300;
+/** By default the first screen is measured two rows at a time. */
+const FIRST_SCREEN = { initialDrawBatchSize: 8 };
 const keyOf = (row: TimelineRow): string => row.key;
 const typeOf = (row: TimelineRow): string =>
   row.type === 'message' && row.entry.mine ? 'mine' : row.type;
@@ -45,10 +48,13 @@ export default function MessageList({
   const [firstRow] = useState(topRow);
   // Its first frame holds only the rows from `firstRow` down, and they may not be in place yet.
   const [laidOut, setLaidOut] = useState(false);
+  // Rows beyond the screen wait until the screen itself has been drawn.
+  const [drawDistance, setDrawDistance] = useState(0);
   const startAtEnd = firstRow === rows.length - 1 && timeline.anchor.kind === 'latest';
   const follower = useFollowLatest(list, { startAtEnd, hasNewer, watched });
 
   const lookSoon = useViewportWatch(list, (viewport, steady) => {
+    setDrawDistance(DRAW_DISTANCE);
     const following = follower.check(viewport);
     onPlace({ away: !following, resumeAt: (following ? rows.at(-1) : viewport.rows[0])?.key });
     if (watched) reportVisible(steady.map(seqOfRow).filter(seq => seq > 0));
@@ -94,6 +100,8 @@ export default function MessageList({
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={renderRow}
+      drawDistance={drawDistance}
+      overrideProps={FIRST_SCREEN}
       initialScrollIndex={firstRow}
       maintainVisibleContentPosition={FROM_BOTTOM}
       ListHeaderComponent={<PageEdge side="earlier" state={older} onRetry={loadOlder} />}
