@@ -69,7 +69,7 @@ export async function markAllRead(member: TestMember, id: string): Promise<void>
 }
 
 export async function scrollBy(page: Page, pixels: number): Promise<void> {
-  await page.mouse.move(195, 400);
+  await page.getByTestId('timeline').hover();
   await page.mouse.wheel(0, pixels);
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, Text } from 'react-native';
-import { openLink } from './open-link';
+import { openWebLink } from '@/components/ui/web-links';
 import { partsOf } from './text-links';
 
 interface Props {
@@ -15,7 +15,7 @@ export default function LinkedText({ text, linkColor, onLongPress }: Props): Rea
   const behaviourOf = (href: string): object =>
     Platform.OS === 'web'
       ? { href, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } }
-      : { onPress: () => openLink(href), onLongPress };
+      : { onPress: () => openWebLink(href), onLongPress };
 
   return (
     <Text>

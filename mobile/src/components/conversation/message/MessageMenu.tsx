@@ -4,6 +4,7 @@ import { useRouter } from 'expo-router';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import ActionSheet from '@/components/ui/ActionSheet';
+import { openWebLink } from '@/components/ui/web-links';
 import type { TimelineEntry } from '@/services/messaging/types';
 import { summaryOf } from '@/services/messaging/views/text';
 import { toast } from '@/store/feedback.store';
@@ -11,7 +12,6 @@ import { messaging } from '@/store/messaging.store';
 import PinSheet from '../PinSheet';
 import { imageOf, isDeleted } from './message-host';
 import { askToDelete, askToDiscard } from './removal';
-import { openLink } from './open-link';
 import { partsOf } from './text-links';
 
 interface Props {
@@ -35,7 +35,7 @@ function linkActions(text: string): Actions {
   return [...hrefs].map(href => ({
     label: `Open ${href}`,
     icon: 'open-outline',
-    onPress: () => openLink(href),
+    onPress: () => openWebLink(href),
   }));
 }
 
