@@ -1,9 +1,13 @@
 // A school always keeps someone who can run it.
-import type { Db } from '../db/schema';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Db, Tables } from '../db/schema';
 import { ON } from '../db/values';
 import { Refusal } from '../http/refusal';
 
-export const selectAdmins = (db: Db, schoolId: string) =>
+export const selectAdmins = (
+  db: Db,
+  schoolId: string
+): SelectQueryBuilder<Tables, 'users', object> =>
   db.selectFrom('users').where('users.schoolId', '=', schoolId).where('isAdmin', '=', ON);
 
 /** The longest-standing one, or null before the first has verified. */

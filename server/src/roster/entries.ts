@@ -1,7 +1,7 @@
 // Roster entries as they are stored, and how a listing differs from one.
 import type { Listing } from '@campus/contract/roster';
 import { groupBy } from 'es-toolkit';
-import type { Selectable } from 'kysely';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
 import type { Db, Tables } from '../db/schema';
 import type { Catalogue, Names } from './catalogue';
 
@@ -17,7 +17,10 @@ export interface StoredEntry extends EntryRow {
   units: Named[];
 }
 
-export const selectEntries = (db: Db, schoolId: string) =>
+export const selectEntries = (
+  db: Db,
+  schoolId: string
+): SelectQueryBuilder<Tables, 'roster_entries', EntryRow> =>
   db
     .selectFrom('roster_entries')
     .selectAll('roster_entries')

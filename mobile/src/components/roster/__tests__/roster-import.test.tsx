@@ -1,5 +1,5 @@
 import { rosterRoutes } from '@campus/contract/roster';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen, serve } from '@testing/render';
 import { pickFile } from '@/services/file-picker.service';
 import RosterImportScreen from '../RosterImportScreen';
@@ -24,7 +24,7 @@ async function chooseFile(size: number) {
   const part = { uri: 'file:///roster.csv', name: 'file', type: 'application/octet-stream' };
   jest.mocked(pickFile).mockResolvedValue({ name: 'roster.csv', size, part });
   await renderScreen(<RosterImportScreen />);
-  fireEvent.press(screen.getByText('Choose a file'));
+  await act(async () => fireEvent.press(screen.getByText('Choose a file')));
 }
 
 test('an import that finds no network keeps its preview for another try', async () => {
