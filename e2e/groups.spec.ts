@@ -31,7 +31,7 @@ test('New chat tells namesakes apart and opens the chat, by keyboard', async ({
   await campus.addMember('Bo Zhang');
   await addClass(campus, 'CS 2024-1', null, [student.entryId]);
   const page = await openAs(me);
-  await press(page, 'New', 'New chat');
+  await press(page, 'New chat');
   await expect(button(page, /Bo Zhang/)).toBeVisible();
   await expectAccessible(page);
 

@@ -1,7 +1,7 @@
 // Every page about one group. They share a route, which keeps the QR library in one web chunk.
 import { groupRoutes, type Group } from '@campus/contract/groups';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useRef, type ComponentType, type ReactNode } from 'react';
+import { createElement, useEffect, useRef, type ComponentType, type ReactNode } from 'react';
 import Header from '@/components/ui/Header';
 import QueryView from '@/components/ui/QueryView';
 import Screen from '@/components/ui/Screen';
@@ -41,8 +41,8 @@ function useLiveGroup(id: string): Query<{ group: Group }> {
 export default function GroupScreen(): ReactNode {
   const { id, view } = useLocalSearchParams<{ id: string; view?: string }>();
   const query = useLiveGroup(id);
-  const Page = PAGES.get(view);
-  if (Page && query.data) return <Page group={query.data.group} />;
+  const page = PAGES.get(view);
+  if (page && query.data) return createElement(page, query.data);
   return (
     <Screen scroll header={<Header title="Group info" />}>
       <QueryView query={query}>{({ group }) => <InfoPage group={group} />}</QueryView>

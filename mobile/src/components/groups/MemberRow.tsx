@@ -1,5 +1,6 @@
 import type { GroupMember } from '@campus/contract/groups';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import PersonRow from '@/components/people/PersonRow';
 import StatusPill from '@/components/ui/StatusPill';
 import { useSession } from '@/store/session.store';
@@ -22,7 +23,7 @@ export default function MemberRow({ member, onPress }: Props): ReactNode {
     <PersonRow
       person={member}
       title={isMe ? `${member.displayName} (you)` : member.displayName}
-      trailing={pillOf(member)}
+      trailing={<View>{pillOf(member)}</View>}
       onPress={isMe ? undefined : onPress}
     />
   );
