@@ -27,6 +27,8 @@ export interface Writer {
    * wait meanwhile, so `work` awaits only `tx.db`, and a long task is split into several writes.
    */
   write<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result>;
+  /** A `write` that goes ahead of those waiting, so that a flood of them cannot hold up chat. */
+  writeFirst: Writer['write'];
   /** Hands `deliver` the changes of every process from now on, in commit order. */
   followChanges(deliver: (changes: Change[]) => void): Promise<void>;
   close(): Promise<void>;
@@ -44,6 +46,8 @@ interface Outcome {
 }
 
 const MAX_WRITES_PER_COMMIT = 200;
+/** On SQLite a commit holds the event loop, so what has not run by then waits for the next. */
+const COMMIT_BUDGET_MS = 15;
 const POLL_MS = 500;
 
 export function createWriter(parts: {
@@ -104,9 +108,13 @@ export function createWriter(parts: {
       const previous = revision - batch.length;
       await catchUp(trx, previous);
       const outcomes: Outcome[] = [];
+      const deadline = performance.now() + COMMIT_BUDGET_MS;
       for (const write of batch) {
         outcomes.push(await attempt(trx, write, previous + outcomes.length + 1));
+        // At least two run, so that a steady stream of `writeFirst` starves nobody.
+        if (outcomes.length > 1 && performance.now() > deadline) break;
       }
+      waiting.unshift(...batch.splice(outcomes.length));
       const changes = outcomes.flatMap(outcome => outcome.changes);
       if (changes.length) await appendToJournal(trx, { revision, createdAt: clock.now() }, changes);
       return { outcomes, changes, revision };
@@ -141,12 +149,17 @@ export function createWriter(parts: {
     draining ??= drain();
   }
 
-  return {
-    write: <Result>(work: (tx: Tx) => Promise<Result>) =>
-      new Promise<Result>((resolve, reject) => {
-        waiting.push({ work, resolve, reject });
+  const enqueue =
+    (place: 'push' | 'unshift'): Writer['write'] =>
+    work =>
+      new Promise((resolve, reject) => {
+        waiting[place]({ work, resolve, reject });
         draining ??= drain();
-      }),
+      });
+
+  return {
+    write: enqueue('push'),
+    writeFirst: enqueue('unshift'),
     async followChanges(deliver) {
       follower = { revision: await currentRevision(db), deliver };
       poller = setInterval(poll, POLL_MS);

@@ -123,7 +123,7 @@ function openBatch(ctx: Context): Batch {
   const batch: Batch = {
     sends: [],
     open: true,
-    results: ctx.write(tx => (close(), storeSends(tx, batch.sends))).finally(close),
+    results: ctx.writeFirst(tx => (close(), storeSends(tx, batch.sends))).finally(close),
   };
   batches.set(ctx, batch);
   return batch;

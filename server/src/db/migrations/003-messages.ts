@@ -78,7 +78,7 @@ export const up = (db: Kysely<unknown>): Promise<void> =>
       "remindedAt" bigint,
       primary key ("userId", "conversationId", seq)
     );
-    create index marks_by_message on marks ("conversationId", seq);
+    create index marks_by_message on marks ("conversationId", seq, recipient, "seenAt");
     create index marks_kept on marks ("userId", "conversationId", seq) where kept = 1;
 
     create table uploads (
