@@ -81,7 +81,7 @@ const emitted = (event: string) => mockEmitted.mock.calls.find(([name]) => name 
 
 async function press(name: string | RegExp) {
   const button = await screen.findByRole('button', { name }, SLOW);
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 }
 
 beforeAll(followSessions);
