@@ -66,6 +66,7 @@ export async function buildApp(ctx: Context, webDir?: string): Promise<FastifyIn
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: 4096,
+    zlibOptions: { level: 1 },
     globalDecompression: false,
   });
   await app.register(multipart);

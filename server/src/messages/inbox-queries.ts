@@ -37,7 +37,7 @@ const withMine = ({ userId, since, conversationId }: InboxScope): RawBuilder<unk
       ${conversationId ? sql`and c.id = ${conversationId}` : sql``}
   )`;
 
-const MESSAGE_COLUMNS = sql`x.*, mine.title as "conversationTitle", u."displayName",
+const MESSAGE_COLUMNS = sql`x.*, title as "conversationTitle", u."displayName",
   u.role as "senderRole", u."avatarUrl"`;
 
 export async function readInboxRows(db: Db, scope: InboxScope): Promise<InboxRow[]> {
@@ -77,7 +77,7 @@ export async function readHighlights(
   const { userId } = scope;
   const { rows } = await sql<HighlightRow>`${withMine(scope)},
     wanted as materialized (
-      select x."conversationId", x.seq from mine cross join messages x
+      select mine.id, mine.title, x.seq from mine cross join messages x
       where x."conversationId" = mine.id and x.tracked = 1 and x.seq > mine."awaitAfterSeq"
         and not exists (
           select 1 from marks k
@@ -86,17 +86,17 @@ export async function readHighlights(
         )
         and x."senderId" <> ${userId}
       union
-      select x."conversationId", x.seq from mine cross join messages x
+      select mine.id, mine.title, x.seq from mine cross join messages x
       where x."conversationId" = mine.id and x."pinnedUntil" > ${now}
       union
-      select "conversationId", seq from marks where "userId" = ${userId} and kept = 1
+      select mine.id, mine.title, k.seq from mine cross join marks k
+      where k."userId" = ${userId} and k."conversationId" = mine.id and k.kept = 1
     )
     select ${MESSAGE_COLUMNS}, k."seenAt", k.kept, k.dismissed, k."remindedAt" as "markRemindedAt"
-    from wanted cross join mine cross join messages x
+    from wanted cross join messages x
     left join users u on u.id = x."senderId"
-    left join marks k on k."userId" = ${userId} and k."conversationId" = mine.id and k.seq = x.seq
-    where mine.id = wanted."conversationId" and x."conversationId" = wanted."conversationId"
-      and x.seq = wanted.seq and x."deletedAt" is null
+    left join marks k on k."userId" = ${userId} and k."conversationId" = wanted.id and k.seq = x.seq
+    where x."conversationId" = wanted.id and x.seq = wanted.seq and x."deletedAt" is null
     order by x.seq`.execute(db);
   return rows;
 }
