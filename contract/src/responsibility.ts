@@ -49,6 +49,14 @@ export const responsibilityRoutes = {
     query: pageQuery.extend(itemFilter.shape),
     reply: pageOf(responsibilityItem),
   }),
+  get: route({
+    method: 'GET',
+    path: '/admin/responsibility/:id',
+    summary: 'One item.',
+    access: 'admin',
+    params: idParams,
+    reply: oneItem,
+  }),
   create: route({
     method: 'POST',
     path: '/admin/responsibility',

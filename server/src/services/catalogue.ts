@@ -1,4 +1,5 @@
 // Changes to services: an admin's edits, and a member's feedback.
+import { isDueSoon } from '@campus/contract/service-score';
 import type { Service, ServiceFields } from '@campus/contract/services';
 import type { Member } from '../accounts/sessions';
 import type { Context } from '../context';
@@ -7,7 +8,6 @@ import type { Tx } from '../db/writer';
 import { notFound } from '../http/refusal';
 import { nameKeyOf } from '../orgs/create';
 import { requireService } from './queries';
-import { isDueSoon } from './score';
 import { announceService } from './sweeps';
 
 export async function saveService(

@@ -1,10 +1,10 @@
 // The notice that a member gets, once, when a service's score for them first reaches the mark.
 import { tagsOf } from '@campus/contract/people';
+import { isDueSoon, PUSH_SCORE, scoreService } from '@campus/contract/service-score';
 import { DAY } from '@campus/contract/time';
 import { chunksOf } from '../db/values';
 import type { Tx } from '../db/writer';
 import { sendServicesNotices } from '../messages/notices';
-import { isDueSoon, PUSH_SCORE, scoreService } from './score';
 
 export const NOTICES_PER_WRITE = 60;
 

@@ -1,6 +1,7 @@
 // Services as one member sees them.
 import type { Page } from '@campus/contract/http';
 import { tagsOf } from '@campus/contract/people';
+import { scoreService } from '@campus/contract/service-score';
 import type { Cohort, Recommendation, Service } from '@campus/contract/services';
 import { orderBy } from 'es-toolkit';
 import { sql, type SelectQueryBuilder } from 'kysely';
@@ -11,7 +12,6 @@ import { matchesWords } from '../groups/name-search';
 import { PAGE_QUERY_LIMIT, toPage } from '../http/paging';
 import { notFound } from '../http/refusal';
 import { afterRow } from '../orgs/after-row';
-import { scoreService } from './score';
 
 const RECOMMENDED = 5;
 const NAME_ORDER = sql`services."nameKey", services.id`;

@@ -44,7 +44,7 @@ export async function listItems(
   return toPage(items, item => [item.createdAt, item.id]);
 }
 
-async function requireItem(db: Db, admin: Member, id: string): Promise<ResponsibilityItem> {
+export async function requireItem(db: Db, admin: Member, id: string): Promise<ResponsibilityItem> {
   const [item] = (await listItems(db, admin, { id })).items;
   if (!item) throw notFound('item');
   return item;

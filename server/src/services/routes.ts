@@ -10,7 +10,7 @@ import {
   recommendServices,
   requireService,
 } from './queries';
-import { createItem, listItems, updateItem } from './responsibility';
+import { createItem, listItems, requireItem, updateItem } from './responsibility';
 
 export function serveServices(serve: Serve, ctx: Context): void {
   const { db } = ctx;
@@ -37,6 +37,9 @@ export function serveServices(serve: Serve, ctx: Context): void {
   });
 
   serve(responsibilityRoutes.list, ({ member, query }) => listItems(db, member, query));
+  serve(responsibilityRoutes.get, async ({ member, params }) => ({
+    item: await requireItem(db, member, params.id),
+  }));
   serve(responsibilityRoutes.create, async ({ member, body }) => ({
     item: await ctx.write(tx => createItem(tx, member, body)),
   }));

@@ -1,9 +1,9 @@
 // Sends a service's notices to a whole school in many short writes, and picks up after a crash.
+import { DUE_SOON_MS } from '@campus/contract/service-score';
 import type { Context } from '../context';
 import type { Tx } from '../db/writer';
 import { SWEEP_START } from '../orgs/forced-follows';
 import { NOTICES_PER_WRITE, owedPushes, pushRecommendations, sendPushes } from './pushes';
-import { DUE_SOON_MS } from './score';
 
 const MEMBERS_PER_WRITE = 300;
 

@@ -1,7 +1,1 @@
-import type { ReactNode } from 'react';
-import Header from '@/components/ui/Header';
-import Screen from '@/components/ui/Screen';
-
-export default function ServicesTab(): ReactNode {
-  return <Screen tab header={<Header large title="Services" />} />;
-}
+export { default } from '@/components/services/ServicesScreen';

@@ -1,6 +1,6 @@
 // How well a service suits a member.
-import type { Recommendation, Service } from '@campus/contract/services';
-import { DAY } from '@campus/contract/time';
+import type { Recommendation, Service } from './services';
+import { DAY } from './time';
 
 export const DUE_SOON_MS = 7 * DAY;
 export const PUSH_SCORE = 4;
