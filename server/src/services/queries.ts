@@ -113,6 +113,7 @@ export async function listCohorts(db: Db, { schoolId }: Member): Promise<Cohort[
     .selectFrom('roster_entries')
     .select(eb => ['grade', 'major', 'stage', eb.fn.countAll<number>().as('people')])
     .where('schoolId', '=', schoolId)
+    .where('suspended', '=', 0)
     .groupBy(['grade', 'major', 'stage'])
     .execute();
   return rows.map(row => ({ tags: tagsOf(row), people: row.people }));

@@ -61,6 +61,6 @@ export const up = (db: Kysely<unknown>): Promise<void> =>
     );
     create index responsibility_by_age on responsibility_items ("schoolId", "createdAt", id);
 
-    create index roster_entries_by_tags on roster_entries ("schoolId", grade, major, stage);
+    create index roster_entries_by_tags on roster_entries ("schoolId", suspended, grade, major, stage);
     `
   );
