@@ -16,6 +16,13 @@ const FILTERS: Record<Exclude<MemberFilter, 'admins'>, RawBuilder<SqlBool>> = {
   suspended: sql`suspended = 1`,
 };
 
+// Numbers are stored in capitals and addresses in small letters, so neither needs folding row by row.
+const matchesPerson = (q: string): RawBuilder<SqlBool> => sql`(
+  ${matchesWords('realName', q)}
+  or replace("memberNo", ${q.toUpperCase()}, '') <> "memberNo"
+  or replace(email, ${q.toLowerCase()}, '') <> email
+)`;
+
 async function adminEntryIds(db: Db, schoolId: string): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
     select id from roster_entries where "userId" in ${selectAdmins(db, schoolId).select('id')}
@@ -43,7 +50,7 @@ export async function searchRoster(
   const adminIds = await adminEntryIds(db, schoolId);
   const rows = await selectEntries(db, schoolId)
     .where(eb => (filter === 'admins' ? eb('id', 'in', adminIds) : FILTERS[filter]))
-    .where(eb => eb.or(['realName', 'memberNo', 'email'].map(column => matchesWords(column, q))))
+    .where(matchesPerson(q))
     .where('memberNo', '>', after)
     .orderBy('memberNo')
     .limit(PAGE_QUERY_LIMIT)
