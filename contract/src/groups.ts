@@ -6,9 +6,10 @@ import {
   MAX_GROUP_MEMBERS,
   type GroupType,
 } from './conversations';
-import { id, idParams, openEnum, optionalText, text } from './fields';
+import { id, idParams, openEnum, text } from './fields';
 import { done, pageOf, pageQuery, route } from './http';
 import { MEMBER_ROLES, person, type MemberRole } from './people';
+import { searchQuery } from './search';
 
 export const GROUP_IS_FULL = `A group can have at most ${MAX_GROUP_MEMBERS.toLocaleString('en')} members.`;
 
@@ -121,7 +122,6 @@ export const newGroup = additions.extend({
 });
 export type NewGroup = z.output<typeof newGroup>;
 
-const searchQuery = pageQuery.extend({ q: optionalText('The search', 100).default('') });
 const memberParams = idParams.extend({ userId: id });
 const codeParams = z.object({ code: text('The code', 64) });
 const oneGroup = z.object({ group });

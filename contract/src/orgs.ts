@@ -4,6 +4,7 @@ import { ORG_KINDS } from './conversations';
 import { id, idParams, openEnum, optionalText, text, webAddress } from './fields';
 import { done, pageOf, pageQuery, route } from './http';
 import { person } from './people';
+import { searchQuery } from './search';
 import { uploadUrl } from './uploads';
 
 export const ORG_ROLES = ['owner', 'editor', 'moderator'] as const;
@@ -94,7 +95,6 @@ export const orgCharter = z.object({
 });
 export type OrgCharter = z.infer<typeof orgCharter>;
 
-export const searchQuery = pageQuery.extend({ q: optionalText('The search', 100).default('') });
 const roleParams = z.object({ id, userId: id });
 
 export const orgRoutes = {

@@ -2,8 +2,8 @@
 import * as z from 'zod';
 import { id, idParams, instant, optionalText, text, webAddress } from './fields';
 import { done, pageOf, route } from './http';
-import { searchQuery } from './orgs';
 import { TAG_KINDS } from './people';
+import { searchQuery } from './search';
 
 export const MAX_SERVICE_TAGS = 8;
 export const MAX_TARGET_TAGS = 100;

@@ -1,10 +1,7 @@
 import { serviceRoutes, type Service } from '@campus/contract/services';
 import { useState, type ReactNode } from 'react';
-import ListCard from '@/components/people/ListCard';
-import PagedList from '@/components/ui/PagedList';
-import SearchField from '@/components/ui/SearchField';
+import SearchList from '@/components/people/SearchList';
 import { useSearch } from '@/hooks/useSearch';
-import { space } from '@/theme';
 import ServiceRow from './ServiceRow';
 
 interface Props {
@@ -16,25 +13,13 @@ interface Props {
 export default function ServiceList({ onPick, header }: Props): ReactNode {
   const [typed, setTyped] = useState('');
   return (
-    <PagedList
+    <SearchList
+      label="Search services"
+      typed={typed}
+      onType={setTyped}
       query={useSearch(serviceRoutes.list, typed)}
-      gap={space.sm}
-      header={
-        <>
-          {header}
-          <SearchField
-            label="Search services"
-            maxLength={100}
-            value={typed}
-            onChangeText={setTyped}
-          />
-        </>
-      }
-      renderItem={service => (
-        <ListCard>
-          <ServiceRow service={service} onPress={() => onPick(service)} />
-        </ListCard>
-      )}
+      header={header}
+      renderRow={service => <ServiceRow service={service} onPress={() => onPick(service)} />}
       empty={{
         icon: 'grid',
         title: typed ? 'No service by that name' : 'No services yet',

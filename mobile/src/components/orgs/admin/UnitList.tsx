@@ -1,12 +1,9 @@
 import { orgRoutes } from '@campus/contract/orgs';
 import { useState, type ReactNode } from 'react';
-import ListCard from '@/components/people/ListCard';
-import PagedList from '@/components/ui/PagedList';
+import SearchList from '@/components/people/SearchList';
 import Row from '@/components/ui/Row';
-import SearchField from '@/components/ui/SearchField';
 import { useSearch } from '@/hooks/useSearch';
 import { plural } from '@/lib/plural';
-import { space } from '@/theme';
 
 interface Props {
   header: ReactNode;
@@ -16,29 +13,19 @@ interface Props {
 export default function UnitList({ header, onPick }: Props): ReactNode {
   const [typed, setTyped] = useState('');
   return (
-    <PagedList
+    <SearchList
+      label="Search roster units"
+      typed={typed}
+      onType={setTyped}
       query={useSearch(orgRoutes.units, typed)}
-      gap={space.sm}
-      header={
-        <>
-          {header}
-          <SearchField
-            label="Search roster units"
-            maxLength={100}
-            value={typed}
-            onChangeText={setTyped}
-          />
-        </>
-      }
-      renderItem={({ id, name, people }) => (
-        <ListCard>
-          <Row
-            title={name}
-            subtitle={plural(people, 'person', 'people')}
-            trailing={null}
-            onPress={() => onPick(id, name)}
-          />
-        </ListCard>
+      header={header}
+      renderRow={({ id, name, people }) => (
+        <Row
+          title={name}
+          subtitle={plural(people, 'person', 'people')}
+          trailing={null}
+          onPress={() => onPick(id, name)}
+        />
       )}
       empty={{
         icon: 'business',
