@@ -2,9 +2,9 @@ import { serviceRoutes } from '@campus/contract/services';
 import { DAY, HOUR } from '@campus/contract/time';
 import { addAdmin, addOrg } from '../server/src/orgs/__tests__/support';
 import { BOTH, CS3, rate, saveService } from '../server/src/services/__tests__/support';
+import { button } from './support/conversation';
 import { expect, expectAccessible, test } from './support/fixtures';
 
-const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 test('a service with both of my tags, due in 3 days, is recommended first', async ({

@@ -9,7 +9,7 @@ import type { Tx } from '../db/writer';
 import { settleFollows } from './follows';
 
 export const SWEEP_START = '';
-const MEMBERS_PER_WRITE = 150;
+const MEMBERS_PER_WRITE = 100;
 
 /** Call it when members verify, are suspended or restored, or their units, grade or major change. */
 export const syncForcedFollows = (tx: Tx, schoolId: string, userIds: string[]): Promise<void> =>

@@ -6,7 +6,7 @@ import { chunksOf } from '../db/values';
 import type { Tx } from '../db/writer';
 import { sendServicesNotices } from '../messages/notices';
 
-export const NOTICES_PER_WRITE = 60;
+export const NOTICES_PER_WRITE = 25;
 
 interface Offer {
   id: string;

@@ -5,7 +5,7 @@ import type { Tx } from '../db/writer';
 import { SWEEP_START } from '../orgs/forced-follows';
 import { NOTICES_PER_WRITE, owedPushes, pushRecommendations, sendPushes } from './pushes';
 
-const MEMBERS_PER_WRITE = 300;
+const MEMBERS_PER_WRITE = 100;
 
 /** Says whether more is left. The place is stored with the work, so any node can go on from it. */
 async function sweepOnce(tx: Tx, serviceId: string): Promise<boolean> {

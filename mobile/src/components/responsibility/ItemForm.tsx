@@ -1,6 +1,7 @@
 import {
   itemFields,
   responsibilityRoutes,
+  type ItemFields,
   type ResponsibilityItem,
 } from '@campus/contract/responsibility';
 import { useState, type ReactNode } from 'react';
@@ -27,27 +28,28 @@ type Named = ResponsibilityItem['owner'];
 export default function ItemForm({ item }: { item: ResponsibilityItem | undefined }): ReactNode {
   const goBack = useGoBack(LIST);
   const [id] = useState(item?.id ?? newId);
-  const form = useForm(
-    itemFields,
-    {
-      need: item?.need ?? '',
-      level: item?.level ?? 'school',
-      status: item?.status ?? 'planned',
-      note: item?.note ?? '',
-      ownerOrgId: item?.owner.id ?? null,
-      ownerName: item?.owner.name ?? 'Choose an organisation',
-      serviceId: item?.service?.id ?? null,
-      serviceName: item?.service?.name ?? 'None',
-    },
-    { draft: `responsibility:${item?.id ?? 'new'}` }
-  );
+  const stored = {
+    need: item?.need ?? '',
+    level: item?.level ?? 'school',
+    status: item?.status ?? 'planned',
+    note: item?.note ?? '',
+    ownerOrgId: item?.owner.id ?? null,
+    ownerName: item?.owner.name ?? 'Choose an organisation',
+    serviceId: item?.service?.id ?? null,
+    serviceName: item?.service?.name ?? 'None',
+  };
+  const form = useForm(itemFields, stored, { draft: `responsibility:${item?.id ?? 'new'}` });
   const { values, errors } = form;
 
   const save = form.submit(async body => {
     const { list, get, create, update } = responsibilityRoutes;
     const options = { label: `The item ${body.need}`, text: body.note, refresh: [list, get] };
+    // Only what was edited, so that new notes do not undo a status that someone else set meanwhile.
+    const edited = Object.entries(body).filter(
+      ([name, value]) => value !== stored[name as keyof ItemFields]
+    );
     const { queued } = await (item
-      ? write(update, { params: { id }, body }, options)
+      ? write(update, { params: { id }, body: Object.fromEntries(edited) }, options)
       : write(create, { body: { ...body, id } }, options));
     if (!queued) toast('Item saved');
     goBack();

@@ -1,14 +1,13 @@
 import { orgRoutes, roleAllows, type Org } from '@campus/contract/orgs';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import Chip from '@/components/ui/Chip';
+import ChipRow from '@/components/ui/ChipRow';
 import EmptyState from '@/components/ui/EmptyState';
 import Header from '@/components/ui/Header';
 import QueryView from '@/components/ui/QueryView';
 import Screen from '@/components/ui/Screen';
-import Segments from '@/components/ui/Segments';
 import { useQuery } from '@/hooks/useQuery';
-import { space } from '@/theme';
 import BrandingPage from './BrandingPage';
 import FollowersPage from './FollowersPage';
 import PostsPage from './PostsPage';
@@ -55,12 +54,18 @@ export default function ManageScreen(): ReactNode {
   const { Page, value } = pages.find(page => page.value === chosen) ?? pages[0]!;
   const header = (
     <Header {...titles}>
-      <View style={styles.segments}>
-        <Segments options={pages} value={value} onChange={setChosen} />
-      </View>
+      <ChipRow wrap role="tablist">
+        {pages.map(page => (
+          <Chip
+            key={page.value}
+            role="tab"
+            label={page.label}
+            selected={page.value === value}
+            onPress={() => setChosen(page.value)}
+          />
+        ))}
+      </ChipRow>
     </Header>
   );
   return <Page org={org} header={header} />;
 }
-
-const styles = StyleSheet.create({ segments: { paddingHorizontal: space.lg } });
