@@ -2,11 +2,12 @@
 import type { SyncReply } from '@campus/contract/conversations';
 import { SECOND } from '@campus/contract/time';
 import { refusalText, requestChange } from './change-requests';
-import { isFinal, retryDelay } from './failure';
+import { isFinal, isServerFault, retryDelay } from './failure';
 import type { Link } from './link';
 import {
   isCoveredBy,
   pendingChange,
+  mustWait,
   subjectOf,
   type Change,
   type PendingChange,
@@ -23,6 +24,9 @@ export class ChangeQueue {
   private sending = false;
   private failures = 0;
   private pausedUntil = 0;
+  /** The changes that the server failed on, longest waiting first. The others pass them. */
+  private readonly setAside = new Set<string>();
+  private readonly faults = { retries: 0, retryAt: 0 };
   private lastPosition = { conversationId: '', at: 0 };
 
   constructor(private readonly link: Link) {
@@ -53,6 +57,7 @@ export class ChangeQueue {
   async flush(): Promise<void> {
     await this.queue.reload();
     this.pausedUntil = 0;
+    this.faults.retryAt = 0;
     this.lastPosition.at = 0;
     void this.sendAll();
   }
@@ -85,8 +90,18 @@ export class ChangeQueue {
     this.sending = false;
   }
 
+  private sendable(): PendingChange[] {
+    const unsent = this.all().filter(pending => pending.revision === undefined);
+    for (const id of this.setAside) if (!this.queue.get(id)) this.setAside.delete(id);
+    if (this.setAside.size === 0) this.faults.retries = 0;
+    const turns = [...this.setAside];
+    return unsent
+      .filter(pending => !mustWait(pending, unsent))
+      .sort((a, b) => turns.indexOf(a.id) - turns.indexOf(b.id));
+  }
+
   private due(): PendingChange | undefined {
-    const [first, ...rest] = this.all().filter(pending => pending.revision === undefined);
+    const [first, ...rest] = this.sendable();
     if (!first || !this.link.connection.connected) return undefined;
     const throttled =
       first.change.type === 'position' &&
@@ -94,6 +109,7 @@ export class ChangeQueue {
       rest.length === 0;
     const dueAt = Math.max(
       this.pausedUntil,
+      this.setAside.has(first.id) ? this.faults.retryAt : 0,
       throttled ? this.lastPosition.at + POSITION_INTERVAL_MS : 0
     );
     const wait = dueAt - this.link.ports.clock.now();
@@ -117,6 +133,12 @@ export class ChangeQueue {
         sync.soon();
       }
     } catch (error) {
+      if (isServerFault(error)) {
+        if (this.setAside.delete(id)) this.faults.retries += 1;
+        this.setAside.add(id);
+        this.faults.retryAt = ports.clock.now() + retryDelay(this.faults.retries + 1, error);
+        return;
+      }
       if (!isFinal(error)) {
         this.pausedUntil = ports.clock.now() + retryDelay(++this.failures, error);
         return;

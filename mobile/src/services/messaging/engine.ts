@@ -204,7 +204,9 @@ export class Engine implements MessagingSession {
     const unsent = this.outbox
       .all()
       .filter(item => !item.failure || this.replica.conversations.has(item.conversationId));
-    return { load: this.load, connection: this.connectionState(), unsentCount: unsent.length };
+    const deletions = this.changes.all().filter(({ change }) => change.type === 'delete');
+    const unsentCount = unsent.length + deletions.length;
+    return { load: this.load, connection: this.connectionState(), unsentCount };
   }
 
   private connectionState(): ConnectionState {

@@ -51,6 +51,16 @@ export const isCoveredBy = (change: Change, earlier: Change): boolean =>
   change.type === 'seen' ||
   (change.type === 'position' && earlier.type === 'position' && change.seq <= earlier.seq);
 
+/** The server lets me dismiss only a pin that it holds and knows that I have seen. */
+export const mustWait = (pending: PendingChange, unsent: readonly PendingChange[]): boolean =>
+  pending.change.type === 'dismiss' &&
+  unsent.some(
+    ({ conversationId, order, change }) =>
+      conversationId === pending.conversationId &&
+      order < pending.order &&
+      ['position', 'seen', 'pin'].includes(change.type)
+  );
+
 function applyChange(
   { conversation, messages }: CachedConversation,
   change: Change,

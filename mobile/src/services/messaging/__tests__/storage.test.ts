@@ -60,11 +60,16 @@ test('a tab that stops after another signed out writes nothing back', async ({ c
   expect(tab.storage.text).toBe('');
 });
 
-test('an expired session costs the cache, and not the outbox or a draft', async ({ campus }) => {
+test('an expired session costs the cache, and not the outbox, a draft or a deletion', async ({
+  campus,
+}) => {
   const { ann, ben, group } = await classroom(campus);
   await ben.send(group, 'cached text');
+  const regretted = await ann.send(group, 'regretted');
   const phone = await deviceOf(campus, ann);
   phone.goOffline();
+  phone.actions.deleteMessage(regretted);
+  expect(phone.state.unsentCount).toBe(1);
   await phone.actions.send(group, { text: 'queued' });
   phone.actions.saveDraft(group, { text: 'draft', tracked: false });
   await ann.call(accountRoutes.signOut);
@@ -72,12 +77,13 @@ test('an expired session costs the cache, and not the outbox or a draft', async 
   await expect.poll(() => phone.unauthorised).toBe(true);
   await phone.close();
   phone.storage.removeUnder(storagePrefix(ann.id, 'cache'));
-  expect(phone.storage.text).not.toContain('cached text');
+  expect(phone.storage.text).not.toMatch(/cached text|regretted/);
 
   const body = { email: ann.email, password: TEST_PASSWORD };
   const { token } = await campus.client().call(accountRoutes.signIn, { body });
   const again = await deviceOf(campus, { ...ann, token }, { storage: phone.storage });
-  expect(again.texts(group)).toEqual(['cached text', 'queued']);
+  expect(again.texts(group)).toEqual(['cached text', '(deleted)', 'queued']);
+  expect((await deviceOf(campus, ben)).texts(group)).not.toContain('regretted');
   expect(again.actions.draftOf(group).text).toBe('draft');
 });
 

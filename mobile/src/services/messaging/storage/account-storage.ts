@@ -6,7 +6,7 @@ import type { KeyValueStorage } from '../ports';
 const VERSION = 1;
 
 /** The session wipes `cache` when it expires, and `kept` too on signing out. */
-const LIFETIMES = { outbox: 'kept', draft: 'kept', change: 'cache', cache: 'cache' } as const;
+const LIFETIMES = { outbox: 'kept', draft: 'kept', change: 'kept', cache: 'cache' } as const;
 export type Area = keyof typeof LIFETIMES;
 
 /** Undefined when it is absent or unreadable. */

@@ -1,10 +1,8 @@
 // Devices on the real server.
-import { randomUUID } from 'node:crypto';
 import { uploadRoutes } from '@campus/contract/uploads';
 import { create } from 'axios';
 import sharp from 'sharp';
 import { createCall } from '@/services/create-call';
-import { appendMessages } from '../../../../../../server/src/messages/append';
 import { addMembers, removeMembers } from '../../../../../../server/src/messages/membership';
 import type { TestCampus } from '../../../../../../server/src/testing/campus';
 import type { TestMember } from '../../../../../../server/src/testing/seed';
@@ -13,6 +11,7 @@ import { openChatSocket } from '../../socket-io';
 import { Device, type DeviceOptions } from './device';
 
 export { startCampus } from '../../../../../../server/src/testing/campus';
+export { flood } from '../../../../../../server/src/testing/flood';
 export { TEST_PASSWORD } from '../../../../../../server/src/testing/seed';
 export { test } from '../../../../../../server/src/testing/test';
 export type { TestCampus, TestMember };
@@ -73,29 +72,3 @@ export const notify = (editor: TestMember, channel: string, body: string, more =
 
 export const range = (from: number, to: number) =>
   Array.from({ length: to - from + 1 }, (_, index) => from + index);
-
-/** Stores "chat 1" to "chat N" in one write. */
-export async function flood(
-  campus: TestCampus,
-  sender: TestMember,
-  conversationId: string,
-  count: number,
-  label = 'chat'
-) {
-  const messages = range(1, count).map(number => ({
-    content: {
-      id: randomUUID(),
-      conversationId,
-      kind: 'chat' as const,
-      senderId: sender.id,
-      body: `${label} ${number}`,
-    },
-    sender: {
-      conversationTitle: '',
-      displayName: sender.name,
-      senderRole: sender.role,
-      avatarUrl: null,
-    },
-  }));
-  return campus.ctx.write(tx => appendMessages(tx, messages));
-}

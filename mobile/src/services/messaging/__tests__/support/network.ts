@@ -13,8 +13,12 @@ export class Network implements Transport {
   /** Return undefined to lose the event. */
   onEvent = (_event: string, payload: any): unknown => payload;
   /** Return false to keep the event from the server. */
-  onEmit = (_event: string, _payload: any, _answer: (event: string, payload: unknown) => void) =>
-    true;
+  onEmit = (
+    _event: string,
+    _payload: any,
+    _answer: (event: string, payload: unknown) => void,
+    _acknowledge?: any
+  ) => true;
   /** Runs once the server has answered. It can wait, throw or change the reply. */
   onReply = (_path: string, reply: any): unknown => reply;
   private readonly hangUps = new Set<() => void>();
@@ -55,7 +59,7 @@ export class Network implements Transport {
       emit: (event, ...args) => {
         this.emitted.push({ event, payload: args[0] });
         const answer = (name: string, payload: unknown) => void client.emit(name, payload);
-        if (this.onEmit(event, args[0], answer)) socket.emit(event, ...args);
+        if (this.onEmit(event, args[0], answer, args[1])) socket.emit(event, ...args);
       },
     };
   }
