@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expectUsable, scaleText } from './support/access';
 import {
   addCourse,
   bubble,
@@ -8,32 +8,7 @@ import {
   openConversation,
   sendMany,
 } from './support/conversation';
-import { expect, expectAccessible, test } from './support/fixtures';
-
-/** What a phone's text size setting does: the type grows, and the screen does not. */
-async function scaleText(page: Page, factor: number): Promise<void> {
-  const rules = Array.from({ length: 40 }, (_, size) =>
-    ['font-size', 'line-height'].map(
-      name => `[style*="${name}: ${size}px"] { ${name}: ${size * factor}px !important }`
-    )
-  );
-  const field = `textarea { font-size: ${16 * factor}px !important }`;
-  await page.addStyleTag({ content: [...rules.flat(), field].join('\n') });
-}
-
-async function expectUsable(page: Page): Promise<void> {
-  await expectAccessible(page);
-  const offScreen = await page
-    .locator('article, button, textarea, [role=tab]')
-    .evaluateAll(all =>
-      all
-        .filter(
-          it => it.getBoundingClientRect().left < 0 || it.getBoundingClientRect().right > innerWidth
-        )
-        .map(it => it.ariaLabel ?? it.textContent)
-    );
-  expect(offScreen).toEqual([]);
-}
+import { expect, test } from './support/fixtures';
 
 for (const [name, viewport, factor] of [
   ['320 wide', { width: 320, height: 568 }, 1],

@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { memo, useCallback, type ReactNode } from 'react';
+import { memo, useCallback, useRef, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import Header from '@/components/ui/Header';
 import IconButton from '@/components/ui/IconButton';
@@ -22,6 +22,12 @@ interface Props {
 function InboxHeader({ filter, onFilter, search, onSearch }: Props): ReactNode {
   const totals = useUnreadTotals();
   const searching = search !== null;
+  const searchButton = useRef<View>(null);
+
+  function leaveSearch(): void {
+    searchButton.current?.focus();
+    onSearch(null);
+  }
 
   useFocusEffect(
     useCallback(() => {
@@ -41,6 +47,7 @@ function InboxHeader({ filter, onFilter, search, onSearch }: Props): ReactNode {
       actions={
         <>
           <IconButton
+            ref={searchButton}
             icon={searching ? 'close' : 'search'}
             label={searching ? 'Close search' : 'Search'}
             onPress={() => onSearch(searching ? null : '')}
@@ -61,7 +68,7 @@ function InboxHeader({ filter, onFilter, search, onSearch }: Props): ReactNode {
             label="Search by name"
             value={search}
             onChangeText={onSearch}
-            onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && onSearch(null)}
+            onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && leaveSearch()}
           />
         </View>
       )}

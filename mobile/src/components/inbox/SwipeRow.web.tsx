@@ -1,5 +1,6 @@
 // Pointer events keep react-native-gesture-handler out of the first download.
 import {
+  useCallback,
   useRef,
   useState,
   type CSSProperties,
@@ -64,6 +65,15 @@ export default function SwipeRow({
     if (!dragged) setOffset(0);
   }
 
+  // Chrome takes an unclaimed swipe for a fling, and spends the next tap on stopping it.
+  const claimSwipes = useCallback((slider: HTMLDivElement) => {
+    const claim = (event: TouchEvent): void => {
+      if (start.current?.dragged && event.cancelable) event.preventDefault();
+    };
+    slider.addEventListener('touchmove', claim, { passive: false });
+    return () => slider.removeEventListener('touchmove', claim);
+  }, []);
+
   return (
     <div
       style={FRAME}
@@ -76,6 +86,7 @@ export default function SwipeRow({
         <SwipeActions side={side} actions={sides[side]} style={[styles.behind, styles[side]]} />
       )}
       <div
+        ref={claimSwipes}
         style={{
           ...SLIDER,
           transform: offset === 0 ? undefined : `translateX(${offset}px)`,
