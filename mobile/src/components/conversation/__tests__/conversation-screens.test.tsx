@@ -1,6 +1,12 @@
-import { conversationRoutes, type Conversation } from '@campus/contract/conversations';
+import type { Conversation } from '@campus/contract/conversations';
 import { messageRoutes, type Message } from '@campus/contract/messages';
 import { MINUTE } from '@campus/contract/time';
+import {
+  CONVERSATION_ID as ID,
+  conversationWith,
+  message,
+  serveConversations,
+} from '@testing/conversations';
 import { member, refusal, renderScreen, serve } from '@testing/render';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
@@ -24,57 +30,10 @@ jest.mock('@/services/messaging/socket-io', () => ({
   },
 }));
 
-const ID = '00000000-0000-4000-8000-0000000000c1';
 const SLOW = { timeout: 20_000 };
 
-const message = (more: Partial<Message>): Message => ({
-  id: '00000000-0000-4000-8000-0000000000a1',
-  conversationId: ID,
-  seq: 1,
-  revision: 1,
-  kind: 'chat',
-  senderId: 'omar',
-  senderName: 'Omar Aziz',
-  senderRole: 'student',
-  body: 'Hello',
-  tracked: false,
-  sentAt: Date.now(),
-  ...more,
-});
-
-function serveConversation(only: Message, more: Partial<Conversation> = {}) {
-  const conversation: Conversation = {
-    id: ID,
-    kind: 'group',
-    title: 'Algorithms',
-    revision: 1,
-    createdAt: 0,
-    peer: null,
-    groupType: 'course',
-    org: null,
-    memberCount: 31,
-    role: 'member',
-    pinned: false,
-    mutedUntil: null,
-    lastSeq: 1,
-    joinedSeq: 0,
-    readSeq: 1,
-    uncounted: [],
-    unread: 0,
-    highlights: [],
-    lastMessage: only,
-    ...more,
-  };
-  serve(conversationRoutes.sync, () => ({
-    mark: '1',
-    revision: 1,
-    full: false,
-    serverTime: Date.now(),
-    conversationIds: [ID],
-    conversations: [conversation],
-    messages: [only],
-  }));
-}
+const serveConversation = (only: Message, more?: Partial<Conversation>) =>
+  serveConversations(conversationWith(only, more));
 
 const open = () => renderScreen(<ConversationScreen />, { params: { id: ID } });
 const emitted = (event: string) => mockEmitted.mock.calls.find(([name]) => name === event);
