@@ -1,6 +1,6 @@
 // Campus services, their recommendation, and members' feedback on them.
 import * as z from 'zod';
-import { id, idParams, instant, optionalText, text, webAddress } from './fields';
+import { idParams, instant, optionalText, text, webAddress } from './fields';
 import { done, pageOf, route } from './http';
 import { TAG_KINDS } from './people';
 import { searchQuery } from './search';
