@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '@/theme';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
 import UploadImage from './UploadImage';
+import Zoomable from './Zoomable';
 
 interface Props {
   /** The viewer is closed while there is none. */
@@ -12,18 +13,16 @@ interface Props {
   onClose: () => void;
 }
 
-const MAX_ZOOM = 4;
-
 export default function ImageViewer({ url, onClose }: Props): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
     <Overlay visible={!!url} label="Image viewer" onClose={onClose}>
       <View style={styles.backdrop}>
-        <ScrollView maximumZoomScale={MAX_ZOOM} contentContainerStyle={styles.fill}>
+        <Zoomable>
           {url ? (
             <UploadImage url={url} label="Image" fit="contain" style={styles.backdrop} />
           ) : null}
-        </ScrollView>
+        </Zoomable>
         <IconButton
           icon="close"
           label="Close"
@@ -37,6 +36,5 @@ export default function ImageViewer({ url, onClose }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  fill: { flex: 1 },
   close: { position: 'absolute', right: space.lg },
 });

@@ -1,0 +1,2 @@
+// A browser zooms the whole page.
+export { Fragment as default } from 'react';
