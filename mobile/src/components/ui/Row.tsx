@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, opacity, sizes, space, type Tone } from '@/theme';
 import Icon, { type IconName } from './Icon';
 import IconDisc from './IconDisc';
@@ -18,6 +18,8 @@ export interface RowProps extends Omit<TouchableProps, 'children'> {
   destructive?: boolean;
 }
 
+const LARGE_TEXT = 1.5;
+
 export default function Row({
   title,
   subtitle,
@@ -29,13 +31,15 @@ export default function Row({
   style,
   ...press
 }: RowProps): ReactNode {
+  // With very large text, the words need the room that the icon takes.
+  const roomy = useWindowDimensions().fontScale < LARGE_TEXT;
   const chevron = press.onPress && !destructive && (
     <Icon name="chevron-forward" color={colors.muted} />
   );
   const content = (
     <>
       {leading}
-      {icon && (
+      {icon && roomy && (
         <IconDisc square icon={icon} tone={destructive ? 'red' : tone} size={sizes.disc.tile} />
       )}
       <View style={styles.texts}>
