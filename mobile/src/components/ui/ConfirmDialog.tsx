@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { putKeyboardAway } from '@/lib/keyboard';
 import type { Question } from '@/store/feedback.store';
 import { colors, radius, sizes, space } from '@/theme';
 import Button from './Button';
@@ -13,53 +14,48 @@ export default function ConfirmDialog({
   destructive,
   answer,
 }: Question & { answer: (agreed: boolean) => void }): ReactNode {
+  useEffect(putKeyboardAway, []);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => answer(false)}
+    <ScrollView
+      accessibilityViewIsModal
+      onAccessibilityEscape={() => answer(false)}
+      style={styles.scrim}
+      contentContainerStyle={styles.centre}
+      keyboardShouldPersistTaps="handled"
     >
-      <ScrollView
-        style={styles.scrim}
-        contentContainerStyle={styles.centre}
-        keyboardShouldPersistTaps="handled"
-      >
-        <View style={styles.dialog}>
-          <IconDisc
-            icon={destructive ? 'warning' : 'help'}
-            tone={destructive ? 'red' : 'brand'}
-            size={sizes.disc.dialog}
+      <View style={styles.dialog}>
+        <IconDisc
+          icon={destructive ? 'warning' : 'help'}
+          tone={destructive ? 'red' : 'brand'}
+          size={sizes.disc.dialog}
+        />
+        <Text role="heading" variant="header" centered>
+          {title}
+        </Text>
+        {message ? <Text centered>{message}</Text> : null}
+        <View style={styles.buttons}>
+          <Button
+            small
+            variant="secondary"
+            label="Cancel"
+            onPress={() => answer(false)}
+            style={styles.button}
           />
-          <Text role="heading" variant="header" centered>
-            {title}
-          </Text>
-          {message ? <Text centered>{message}</Text> : null}
-          <View style={styles.buttons}>
-            <Button
-              small
-              variant="secondary"
-              label="Cancel"
-              onPress={() => answer(false)}
-              style={styles.button}
-            />
-            <Button
-              small
-              variant={destructive ? 'danger' : 'primary'}
-              label={action}
-              onPress={() => answer(true)}
-              style={styles.button}
-            />
-          </View>
+          <Button
+            small
+            variant={destructive ? 'danger' : 'primary'}
+            label={action}
+            onPress={() => answer(true)}
+            style={styles.button}
+          />
         </View>
-      </ScrollView>
-    </Modal>
+      </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { backgroundColor: colors.scrim },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xxl },
   dialog: {
     width: '100%',

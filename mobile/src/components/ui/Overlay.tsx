@@ -1,6 +1,7 @@
 import { useEffect, useId, type ReactNode } from 'react';
-import { Modal, type ModalProps } from 'react-native';
-import { openLayer } from '@/store/feedback.store';
+import { StyleSheet, View, type ModalProps } from 'react-native';
+import { openLayer, useFeedback } from '@/store/feedback.store';
+import Cover from './Cover';
 import FeedbackHost from './FeedbackHost';
 
 interface Props extends Pick<ModalProps, 'onDismiss' | 'children'> {
@@ -19,19 +20,26 @@ export default function Overlay({
   children,
 }: Props): ReactNode {
   const layer = useId();
+  const question = useFeedback(state => (visible ? state.question : null));
   useEffect(() => (visible ? openLayer(layer) : undefined), [visible, layer]);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
+    <Cover
       aria-label={label}
       visible={visible}
-      onRequestClose={onClose}
+      onRequestClose={question ? () => question.answer(false) : onClose}
       onDismiss={onDismiss}
     >
-      {children}
+      <View
+        // Kept as a view of its own, or hiding it would rebuild the fields inside.
+        collapsable={false}
+        importantForAccessibility={question ? 'no-hide-descendants' : 'auto'}
+        style={styles.content}
+      >
+        {children}
+      </View>
       <FeedbackHost layer={layer} />
-    </Modal>
+    </Cover>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '@/theme';
 import FailedWritesBanner from './FailedWritesBanner';
+import FormScroll from './FormScroll';
 import OfflineBanner from './OfflineBanner';
 
 interface Props {
@@ -39,9 +40,7 @@ export default function Screen({
       {offlineBanner && <OfflineBanner />}
       {tab && <FailedWritesBanner />}
       {scroll ? (
-        <ScrollView contentContainerStyle={styles.scrolled} keyboardShouldPersistTaps="handled">
-          {children}
-        </ScrollView>
+        <FormScroll contentContainerStyle={styles.scrolled}>{children}</FormScroll>
       ) : (
         <View style={styles.body}>{children}</View>
       )}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, sizes, space } from '@/theme';
+import FormScroll from './FormScroll';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
 import SlideIn from './SlideIn';
@@ -60,12 +61,9 @@ export default function Sheet({
             <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
           </View>
           {scroll ? (
-            <ScrollView
-              contentContainerStyle={flush ? styles.flush : styles.body}
-              keyboardShouldPersistTaps="handled"
-            >
+            <FormScroll contentContainerStyle={flush ? styles.flush : styles.body}>
               {children}
-            </ScrollView>
+            </FormScroll>
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
