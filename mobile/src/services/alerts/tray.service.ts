@@ -1,9 +1,12 @@
 // Local notifications on a phone. It never asks for a push token.
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
+import { readStored, store } from '../storage.service';
 import { pushItem, type AlertPermission, type Tray } from './push-gateway';
 
 const CHANNELS = { chat: 'Chat', notices: 'Notices and tracked messages' };
+
+const ASKED_KEY = 'campus:asked-for-alerts';
 
 let channels: Promise<unknown> | undefined;
 
@@ -62,14 +65,18 @@ export function showBadge(count: number): void {
 }
 
 export async function readPermission(): Promise<AlertPermission> {
-  const { granted, status } = await Notifications.getPermissionsAsync();
-  if (granted) return { status: 'granted', canFix: true };
-  return { status: status === 'undetermined' ? 'undetermined' : 'denied', canFix: true };
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  // From Android 13 on, a permission that was never asked for reads as denied.
+  const unasked = status === 'denied' && canAskAgain && !(await readStored(ASKED_KEY));
+  return { status: unasked ? 'undetermined' : status, canFix: true };
 }
 
-/** Asks, or opens the app's settings once the system will no longer ask. */
+/** Asks, or opens the app's settings where asking would change nothing. */
 export async function fixPermission(): Promise<void> {
-  await makeChannels();
-  const { canAskAgain } = await Notifications.getPermissionsAsync();
-  await (canAskAgain ? Notifications.requestPermissionsAsync() : Linking.openSettings());
+  await Promise.all([makeChannels(), store(ASKED_KEY, true)]);
+  // Android can grant the permission and still have the app's notifications switched off.
+  const { canAskAgain, granted } = await Notifications.getPermissionsAsync();
+  await (canAskAgain && !granted
+    ? Notifications.requestPermissionsAsync()
+    : Linking.openSettings());
 }

@@ -67,21 +67,19 @@ test('signing out clears the tray and the badge', async () => {
 });
 
 test.each([
-  [true, 1, 0],
-  [false, 0, 1],
+  { granted: false, canAskAgain: true, first: 'undetermined', asked: 1, opened: 0 },
+  { granted: false, canAskAgain: false, first: 'denied', asked: 0, opened: 1 },
+  { granted: true, canAskAgain: true, first: 'undetermined', asked: 0, opened: 1 },
 ])(
-  'when the system can ask again (%s), a denial is fixed by asking, else in Settings',
-  async (canAskAgain, asked, opened) => {
+  'notifications that are off, with granted $granted and canAskAgain $canAskAgain, can be fixed',
+  async ({ first, asked, opened, ...permission }) => {
     const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
-    native.getPermissionsAsync.mockResolvedValue({
-      granted: false,
-      status: 'denied',
-      canAskAgain,
-    } as never);
+    native.getPermissionsAsync.mockResolvedValue({ status: 'denied', ...permission } as never);
     const { result } = renderHook(useAlertPermission);
-    await waitFor(() => expect(result.current.status).toBe('denied'));
+    await waitFor(() => expect(result.current.status).toBe(first));
     await act(result.current.fix);
     expect(native.requestPermissionsAsync).toHaveBeenCalledTimes(asked);
     expect(openSettings).toHaveBeenCalledTimes(opened);
+    expect(result.current.status).toBe('denied');
   }
 );
