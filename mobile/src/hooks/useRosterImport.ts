@@ -63,7 +63,7 @@ export function useRosterImport(): RosterImport {
     busy,
     error,
     async chooseFile() {
-      const file = await pickFile();
+      const file = await pickFile(MAX_ROSTER_BYTES);
       if (!file) return;
       setDraft(undefined);
       await read(file);

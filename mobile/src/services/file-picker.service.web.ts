@@ -1,7 +1,7 @@
 // Lets the person choose a file in the browser's dialog.
 import type { PickedFile } from './file-picker.service';
 
-export function pickFile(): Promise<PickedFile | undefined> {
+export function pickFile(_maxBytes: number): Promise<PickedFile | undefined> {
   // Safari reports no choice from an input that is outside the page.
   const input = document.body.appendChild(document.createElement('input'));
   Object.assign(input, { type: 'file', hidden: true });
