@@ -40,7 +40,7 @@ export const refusal = (status: number, message: string, fields?: ErrorReply['fi
 const served = new Map<Route, jest.Mock>();
 
 /**
- * Answers a route with a reply, a `refusal`, or a function of `{ url, query, body }` that gives
+ * Answers a route with a reply, a `refusal`, or a function of the request that gives
  * either. Returns a mock that records the requests. A route that is not served is unreachable.
  */
 export function serve(route: Route, reply: unknown): jest.Mock {
@@ -61,6 +61,7 @@ http.defaults.adapter = async config => {
   const reply = await handler({
     url,
     query: params,
+    authorization: config.headers.Authorization,
     body: typeof data === 'string' ? JSON.parse(data) : data,
   });
   const response = { status: 200, statusText: '', headers: {}, config, data: reply };

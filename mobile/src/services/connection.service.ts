@@ -1,5 +1,6 @@
 import { MINUTE } from '@campus/contract/time';
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { SERVER_URL } from '@/lib/server-url';
 
 export function watchOnline(listener: (online: boolean) => void): void {
@@ -14,4 +15,6 @@ export function watchOnline(listener: (online: boolean) => void): void {
   NetInfo.addEventListener(state =>
     listener(state.isConnected !== false && state.isInternetReachable !== false)
   );
+  // iOS reports no change that happened while the app was suspended.
+  AppState.addEventListener('change', state => state === 'active' && void NetInfo.refresh());
 }

@@ -3,7 +3,7 @@ import { account as accountSchema, accountRoutes } from '@campus/contract/accoun
 import type { Account, Profile } from '@campus/contract/accounts';
 import { create } from 'zustand';
 import { storagePrefix } from '@/lib/storage-keys';
-import { authorise, call } from '@/services/api';
+import { authorise, call, revoke } from '@/services/api';
 import { removeFilesOf } from '@/services/image-files.service';
 import { forgetShownImages } from '@/services/image-source.service';
 import { pickImagesFor } from '@/services/image.service';
@@ -26,6 +26,8 @@ export interface SessionListener {
   end?: (ending: { accountId: string; reason: EndReason }) => unknown;
   /** How many things signing out now would lose. */
   unsent?: () => number | Promise<number>;
+  /** Sends what waits, so that the account that is read next does not undo it. */
+  beforeRefresh?: () => unknown;
 }
 
 interface SessionState {
@@ -127,15 +129,24 @@ export async function countUnsent(): Promise<number> {
   return counts.reduce((sum, count) => sum + count, 0);
 }
 
+/** Tokens that the server has yet to end. They are in memory only, so nobody can find one later. */
+const retired = new Set<string>();
+
+function revokeRetired(): void {
+  for (const token of retired) void revoke(token).then(done => done && retired.delete(token));
+}
+
 export const signOut = (): Promise<void> =>
   inTurn(async () => {
-    // Offline, the device forgets the token all the same, and it lapses on the server.
-    call(accountRoutes.signOut).catch(() => {});
+    const { token } = useSession.getState();
+    if (token) retired.add(token);
+    revokeRetired();
     await leave('signed-out');
   });
 
 /** Keeps the stored account when the server cannot be reached. */
 export async function refreshAccount(): Promise<void> {
+  await Promise.allSettled([...listeners].map(async listener => listener.beforeRefresh?.()));
   if (!useSession.getState().token) return;
   const reply = await call(accountRoutes.me).catch(() => null);
   if (reply) await updateAccount(reply.user);
@@ -158,3 +169,4 @@ export async function restoreSession(): Promise<void> {
 authorise(() => useSession.getState().token, expireSession);
 onTokenChangedElsewhere(restoreSession);
 onResume(refreshAccount);
+onResume(revokeRetired);

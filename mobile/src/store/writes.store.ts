@@ -98,5 +98,6 @@ onSession({
     useWrites.setState({ writes: [] });
   },
   unsent: () => useWrites.getState().writes.length,
+  beforeRefresh: () => queue?.flush(),
 });
 onResume(() => void queue?.flush());

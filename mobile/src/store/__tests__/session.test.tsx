@@ -4,7 +4,9 @@ import { waitFor } from '@testing-library/react-native';
 import { member, refusal, serve } from '@testing/render';
 import { call } from '@/services/api';
 import { readToken } from '@/services/token.service';
-import { beginSession, restoreSession, updateAccount, useSession } from '../session.store';
+import { useConnection } from '../connection.store';
+import { setNotification } from '../profile.store';
+import { beginSession, restoreSession, signOut, updateAccount, useSession } from '../session.store';
 import { useWrites, write } from '../writes.store';
 
 const signIn = (token, user = member) => beginSession(async () => ({ token, user }));
@@ -46,4 +48,42 @@ it('keeps queued writes through a 401 for their own account alone, and wipes the
 
   await signIn('again');
   await waitFor(() => expect(updateMe).toHaveBeenCalledTimes(1));
+});
+
+function reconnect() {
+  useConnection.setState({ online: false });
+  useConnection.setState({ online: true });
+}
+
+it('ends a token that was signed out offline once the server is back, and no other', async () => {
+  await signIn('left');
+  await signOut();
+  await signIn('present');
+  const ended = serve(accountRoutes.signOut, {});
+  reconnect();
+  const tokens = () => ended.mock.calls.map(([request]) => request.authorization);
+  await waitFor(() => expect(tokens()).toContain('Bearer left'));
+  expect(tokens()).not.toContain('Bearer present');
+});
+
+it('holds a switch that was changed offline steady through the reconnection', async () => {
+  await signIn('first');
+  await setNotification('chatAlerts', false);
+  let user = member;
+  const me = serve(accountRoutes.me, () => ({ user }));
+  serve(accountRoutes.updateMe, async ({ body }) => {
+    await new Promise(resolve => setTimeout(resolve, 20));
+    const notifications = { ...member.profile.notifications, ...body };
+    user = { ...member, profile: { ...member.profile, notifications } };
+    return { user };
+  });
+  const shown = new Set();
+  const stop = useSession.subscribe(({ account }) =>
+    shown.add(account?.profile?.notifications.chatAlerts)
+  );
+  reconnect();
+  await waitFor(() => expect(me).toHaveBeenCalledTimes(2));
+  await updateAccount(user);
+  stop();
+  expect([...shown]).toEqual([false]);
 });
