@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import { withDangerousMod, withEntitlementsPlist } from 'expo/config-plugins';
 import { version } from './package.json';
 
 // A school changes these three for its own build. See docs/phones.md.
@@ -82,6 +82,16 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
   ],
 };
+
+// This runs only when a native project is generated. Such an app could never reach its server.
+function demandServer<Config>(unchanged: Config): Config {
+  if (/^https?:\/\/./.test(serverUrl ?? '')) return unchanged;
+  throw new Error(
+    'Set EXPO_PUBLIC_SERVER_URL in mobile/.env to your server, such as https://campus.your-school.edu'
+  );
+}
+withDangerousMod(config, ['android', demandServer]);
+withDangerousMod(config, ['ios', demandServer]);
 
 // Alerts are raised on the phone, so the remote push entitlement of expo-notifications goes.
 export default withEntitlementsPlist(config, withPlist => {
