@@ -28,7 +28,9 @@ export interface Hub {
 // Each member that is told to sync costs the node a few milliseconds.
 const SPREAD_MS_PER_SOCKET = 4;
 
-/** A member's room has their id, and a conversation's has its id. */
+/** A conversation's room has its id. Callers choose those ids, so a member's room must differ. */
+const roomOf = (userId: string): string => `member ${userId}`;
+
 export function createHub(io: MemberServer): Hub {
   const { rooms } = io.sockets.adapter;
   const lastAccessChange = new Map<string, number>();
@@ -45,6 +47,8 @@ export function createHub(io: MemberServer): Hub {
     return sockets;
   }
 
+  const socketsOf = (userIds: string[]): MemberSocket[] => socketsIn(userIds.map(roomOf));
+
   function askToSync(sockets: MemberSocket[], conversationId: string, revision: number): void {
     const spreadMs = sockets.length * SPREAD_MS_PER_SOCKET;
     sendEvents(sockets, [['conversation:changed', { conversationId, revision, spreadMs }]]);
@@ -53,16 +57,17 @@ export function createHub(io: MemberServer): Hub {
   function noteAccessChange(userIds: string[]): MemberSocket[] {
     accessChanges += 1;
     for (const userId of userIds) lastAccessChange.set(userId, accessChanges);
-    return socketsIn(userIds);
+    return socketsOf(userIds);
   }
 
   function apply(change: Exclude<Change, { type: 'message' }>): void {
     switch (change.type) {
       case 'toUsers':
-        return sendEvents(socketsIn(change.userIds), [[change.event, change.payload]]);
+        return sendEvents(socketsOf(change.userIds), [[change.event, change.payload]]);
       case 'changed': {
         const { userIds, conversationId, revision } = change;
-        return askToSync(socketsIn(userIds ?? [conversationId]), conversationId, revision);
+        const sockets = userIds ? socketsOf(userIds) : socketsIn([conversationId]);
+        return askToSync(sockets, conversationId, revision);
       }
       case 'joined': {
         const sockets = noteAccessChange(change.userIds);
@@ -111,9 +116,9 @@ export function createHub(io: MemberServer): Hub {
     admit(socket) {
       const { member, conversationIds } = socket.data;
       if ((lastAccessChange.get(member.id) ?? 0) > socket.data.accessChanges) return false;
-      void socket.join([member.id, ...conversationIds.splice(0)]);
+      void socket.join([roomOf(member.id), ...conversationIds.splice(0)]);
       return true;
     },
-    isConnected: userId => rooms.has(userId),
+    isConnected: userId => rooms.has(roomOf(userId)),
   };
 }

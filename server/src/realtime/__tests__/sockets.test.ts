@@ -1,4 +1,6 @@
 import { accountRoutes } from '@campus/contract/accounts';
+import { conversationRoutes } from '@campus/contract/conversations';
+import { groupRoutes } from '@campus/contract/groups';
 import { DAY, MINUTE } from '@campus/contract/time';
 import { expect } from 'vitest';
 import { openContext } from '../../context';
@@ -45,6 +47,26 @@ test("a removed member's open socket gets nothing more", async ({ campus }) => {
   await live.waitFor('message:new');
   expect(live.received('message:new')).toMatchObject([{ body: 'open' }]);
   expect(live.received('conversation:removed')).toMatchObject([{ conversationId: group }]);
+});
+
+test("a group that has a member's id shares no events with that member", async ({ campus }) => {
+  const [ann, bo] = await Promise.all([campus.addMember('Ann'), campus.addMember('Bo')]);
+  const [annsNotes, bosNotes] = [
+    await campus.addGroup('Notes', ann, []),
+    await campus.addGroup('Notes', bo, []),
+  ];
+  await ann.call(groupRoutes.create, { body: { id: bo.id, type: 'custom', name: 'Lab' } });
+  const [annLive, boLive] = await Promise.all([ann.connect(), bo.connect()]);
+
+  await ann.send(bo.id, 'for the group');
+  await bo.send(bosNotes, 'mine');
+  await bo.call(conversationRoutes.markRead, { params: { id: bosNotes }, body: { seq: 1 } });
+  await ann.send(annsNotes, 'last');
+
+  await boLive.waitFor('conversation:position');
+  await annLive.waitFor('message:new', message => message.body === 'last');
+  expect(boLive.received('message:new')).toMatchObject([{ body: 'mine' }]);
+  expect(annLive.received('conversation:position')).toEqual([]);
 });
 
 test('what another process writes reaches open sockets, in order', async ({ campus }) => {
