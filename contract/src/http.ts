@@ -44,7 +44,8 @@ export type ErrorReply = z.infer<typeof errorReply>;
 export const done = z.object({});
 
 export const PAGE_SIZE = 30;
-export const pageQuery = z.object({ cursor: z.string().max(400).optional() });
+// A cursor can hold a name of 100 characters, in any script.
+export const pageQuery = z.object({ cursor: z.string().max(1000).optional() });
 export const pageOf = <Item extends z.ZodType>(
   item: Item
 ): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> =>

@@ -63,7 +63,7 @@ test('pages hold each namesake once', async ({ campus }) => {
   const people = await addPeople(campus, ...Array(35).fill('Wang Fang'));
   const first = await people[0].call(peopleRoutes.search, { query: { q: 'wang' } });
   const second = await people[0].call(peopleRoutes.search, {
-    query: { q: 'wang', cursor: first.nextCursor! },
+    query: { q: 'wang', cursor: first.nextCursor },
   });
   expect([first.items.length, second.nextCursor]).toEqual([30, null]);
   expect([...first.items, ...second.items].map(p => p.id).sort()).toEqual(
@@ -91,4 +91,13 @@ test('staff learn which numbers are unknown, and students learn nothing', async 
   });
   expect(await student.attempt(peopleRoutes.checkNumbers, { body })).toEqual(refused(403, 'staff'));
   expect(await student.attempt(peopleRoutes.classes)).toEqual(refused(403, 'staff'));
+});
+
+test('a list pages past the longest names', async ({ campus }) => {
+  const people = await addPeople(campus, ...Array<string>(31).fill('名'.repeat(100)));
+
+  const first = await people[0].call(peopleRoutes.search, { query: {} });
+  const query = { cursor: first.nextCursor };
+
+  expect((await people[0].call(peopleRoutes.search, { query })).items).toHaveLength(1);
 });
