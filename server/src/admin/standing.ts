@@ -5,6 +5,7 @@ import { flag } from '../db/values';
 import type { Tx } from '../db/writer';
 import { dropPlaces, addPlaces, classPlacesOf } from '../groups/places';
 import { invalid } from '../http/refusal';
+import { recountGroupsOf } from '../messages/membership';
 import { syncForcedFollows } from '../orgs/forced-follows';
 import type { EntryRow } from '../roster/entries';
 import { pushRecommendations } from '../services/pushes';
@@ -33,6 +34,7 @@ async function suspendAccounts(tx: Tx, schoolId: string, userIds: string[]): Pro
     .where('id', 'in', userIds)
     .execute();
   for (const userId of userIds) await endSessions(tx, userId);
+  await recountGroupsOf(tx, userIds);
   await syncForcedFollows(tx, schoolId, userIds);
 }
 
@@ -52,6 +54,7 @@ export async function restoreEntries(tx: Tx, schoolId: string, entryIds: string[
   const userIds = await markEntries(tx, entryIds, { suspended: 0, leftRoster: 0 });
   if (!userIds.length) return;
   await tx.db.updateTable('users').set({ status: 'verified' }).where('id', 'in', userIds).execute();
+  await recountGroupsOf(tx, userIds);
   await syncForcedFollows(tx, schoolId, userIds);
   await pushRecommendations(tx, schoolId, userIds);
 }

@@ -21,18 +21,10 @@ export interface Added {
   placesHeld: number;
 }
 
-export async function countHeldPlaces(db: Db, groupId: string): Promise<number> {
-  const { places } = await db
-    .selectFrom('group_places')
-    .innerJoin('roster_entries', 'roster_entries.id', 'group_places.entryId')
-    .select(eb => eb.fn.countAll<number>().as('places'))
-    .where('conversationId', '=', groupId)
-    .where('userId', 'is', null)
-    .executeTakeFirstOrThrow();
-  return places;
-}
-
-/** Leaves out those who are in the group or hold a place, and refuses if the rest do not fit. */
+/**
+ * Leaves out those who are in the group or hold a place, and refuses if the rest do not fit.
+ * The suspended keep their room, since they may be restored.
+ */
 async function newcomersAmong(db: Db, groupId: string, people: Candidate[]): Promise<Candidate[]> {
   const members = await db
     .selectFrom('members')

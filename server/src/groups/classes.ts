@@ -5,6 +5,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Db, Tables } from '../db/schema';
 import { nameKey, PAGE_QUERY_LIMIT, readCursor, toPage } from '../http/paging';
 import { invalid } from '../http/refusal';
+import { nameKeyOf } from '../orgs/create';
 import { activeOwner, GROUP_SUMMARY } from './access';
 import { matchesWords } from './name-search';
 import type { Search } from './people';
@@ -48,9 +49,6 @@ export async function listClasses(
   );
 }
 
-const comparable = (name: string): string =>
-  name.normalize('NFKC').toLowerCase().replace(/\s+/g, '');
-
 /** Also refuses a name that a roster file could not hold. */
 export async function findClassNamed(
   db: Db,
@@ -61,8 +59,8 @@ export async function findClassNamed(
     throw invalid('A class name cannot hold "|", which separates classes on the roster.', 'name');
   }
   const classes = await selectClasses(db, schoolId).select(['id', 'title']).execute();
-  const wanted = comparable(name);
-  const match = classes.find(({ title }) => comparable(title) === wanted);
+  const wanted = nameKeyOf(name);
+  const match = classes.find(({ title }) => nameKeyOf(title) === wanted);
   if (!match) return undefined;
   const found = await selectClasses(db, schoolId)
     .select([...GROUP_SUMMARY, runners])

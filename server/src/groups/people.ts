@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import * as z from 'zod';
 import type { Db } from '../db/schema';
 import { nameKey, PAGE_QUERY_LIMIT, readCursor, toPage } from '../http/paging';
+import { selectHeldPlaces } from './held-places';
 import { matchesWords } from './name-search';
 
 export interface Search {
@@ -89,12 +90,9 @@ export async function listHeldPlaces(
   cursor: string | undefined
 ): Promise<Page<ListedPerson>> {
   const after = readCursor(cursor, nameKey);
-  const rows = await db
-    .selectFrom('group_places')
-    .innerJoin('roster_entries', 'roster_entries.id', 'group_places.entryId')
+  const rows = await selectHeldPlaces(db, groupId)
     .select(['id', 'realName as displayName', 'roster_entries.role', 'major', studentClass])
-    .where('conversationId', '=', groupId)
-    .where('userId', 'is', null)
+
     .$if(!!after, query => query.where(sql<boolean>`("realName", id) > (${sql.join(after!)})`))
     .orderBy('realName')
     .orderBy('id')

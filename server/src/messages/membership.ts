@@ -27,7 +27,7 @@ export async function createConversation(tx: Tx, values: NewConversation): Promi
 export async function updateConversation(
   tx: Tx,
   conversationId: string,
-  values: Partial<Pick<ConversationRow, 'title' | 'orgKind' | 'memberCount'>> = {}
+  values: Partial<Pick<ConversationRow, 'title' | 'orgKind'>>
 ): Promise<void> {
   const { revision } = tx;
   await tx.db
@@ -55,20 +55,38 @@ export async function updateMember(
   tx.announce({ type: 'changed', conversationId, revision, userIds: [userId] });
 }
 
-async function recountGroup(tx: Tx, conversationId: string): Promise<void> {
-  const group = await tx.db
-    .selectFrom('conversations')
-    .select(eb =>
-      eb
-        .selectFrom('members')
-        .select(eb.fn.countAll<number>().as('count'))
-        .where('conversationId', '=', conversationId)
-        .as('memberCount')
-    )
-    .where('id', '=', conversationId)
-    .where('kind', '=', 'group')
-    .executeTakeFirst();
-  if (group) await updateConversation(tx, conversationId, { memberCount: group.memberCount ?? 0 });
+const activeMembers = sql<number>`(
+  select count(*) from members
+  where members."conversationId" = conversations.id
+    and not exists (select 1 from users where users.id = members."userId" and status = 'suspended')
+)`;
+
+async function recountGroups(tx: Tx, conversationIds: string[]): Promise<void> {
+  const { revision } = tx;
+  for (const chunk of chunksOf(conversationIds)) {
+    const groups = await tx.db
+      .updateTable('conversations')
+      .set({ memberCount: activeMembers, revision })
+      .where('id', 'in', chunk)
+      .where('kind', '=', 'group')
+      .returning('id')
+      .execute();
+    for (const { id } of groups) tx.announce({ type: 'changed', conversationId: id, revision });
+  }
+}
+
+/** Call after suspending or restoring members: they stay in their groups, but uncounted. */
+export async function recountGroupsOf(tx: Tx, userIds: string[]): Promise<void> {
+  const rows = await tx.db
+    .selectFrom('members')
+    .select('conversationId')
+    .distinct()
+    .where('userId', 'in', userIds)
+    .execute();
+  await recountGroups(
+    tx,
+    rows.map(row => row.conversationId)
+  );
 }
 
 /** A newcomer has no unread chat, but the last week's notices and tracked messages wait for them. */
@@ -117,7 +135,7 @@ export async function addMembers(
     joined.push(...rows.map(row => row.userId));
   }
   if (joined.length) {
-    await recountGroup(tx, conversationId);
+    await recountGroups(tx, [conversationId]);
     tx.announce({ type: 'joined', conversationId, revision, userIds: joined });
   }
   return joined;
@@ -140,7 +158,7 @@ export async function removeMembers(
   }
   if (!left.length) return;
   tx.announce({ type: 'left', conversationId, revision: tx.revision, userIds: left });
-  await recountGroup(tx, conversationId);
+  await recountGroups(tx, [conversationId]);
 }
 
 export async function conversationIdsOf(db: Db, userId: string): Promise<string[]> {

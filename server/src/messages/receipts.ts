@@ -3,6 +3,7 @@ import type { Committed, ReadDetail } from '@campus/contract/messages';
 import type { Member } from '../accounts/sessions';
 import type { Db } from '../db/schema';
 import type { Tx } from '../db/writer';
+import { countHeldPlaces } from '../groups/held-places';
 import { invalid } from '../http/refusal';
 import { requireManager, requireMessage } from './access';
 import { editMessage, setMark } from './edits';
@@ -85,18 +86,12 @@ export async function readDetailOf(
     .where('recipient', '=', 1)
     .orderBy('displayName')
     .execute();
-  const { unverified } = await db
-    .selectFrom('group_places')
-    .innerJoin('roster_entries', 'roster_entries.id', 'group_places.entryId')
-    .select(eb => eb.fn.countAll<number>().as('unverified'))
-    .where('conversationId', '=', message.conversationId)
-    .where('userId', 'is', null)
-    .executeTakeFirstOrThrow();
+
   return {
     message: toMessage(message),
     read: recipients.filter(({ readAt }) => readAt !== null),
     unread: recipients.filter(({ readAt }) => readAt === null),
-    unverified,
+    unverified: await countHeldPlaces(db, message.conversationId),
     serverTime: now,
   };
 }

@@ -21,7 +21,7 @@ export interface MessageTables {
     joinCode: string | null;
     /** Keeps a pair's direct conversation, and a member's Services channel, unique. */
     lookupKey: string | null;
-    /** Counted again at each change of membership. Channels leave it at 0. */
+    /** Counted again at each change of membership, without the suspended. Channels leave it at 0. */
     memberCount: Generated<number>;
     lastSeq: Generated<number>;
     /** The last write that changed what every member sees. */

@@ -143,3 +143,11 @@ test('a roster change moves people, and keeps the owner and a student admin', as
   expect(await rolesIn(ada, id)).toEqual(['Dr Ada:owner', 'Bo:admin', 'Dr Eve:member']);
   expect(await rolesIn(ada, other)).toEqual(['Dr Ada:admin', 'Cy:member']);
 });
+
+test('classes that the roster tells apart are not taken for each other', async ({ campus }) => {
+  const [teacher] = await addPeople(campus, 'Dr Wu');
+  await addClass(campus, 'Law 1 11', null, []);
+  const id = await addClass(campus, 'Law 11 1', null, []);
+
+  expect(await create(teacher, { type: 'class', name: 'law 11 1' })).toMatchObject({ id });
+});
