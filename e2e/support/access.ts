@@ -4,13 +4,17 @@ import { expect, expectAccessible } from './fixtures';
 
 /** What a phone's text size setting does: the type grows, and the screen does not. */
 export async function scaleText(page: Page, factor: number): Promise<void> {
-  const rules = Array.from({ length: 40 }, (_, size) =>
-    ['font-size', 'line-height'].map(
-      name => `[style*="${name}: ${size}px"] { ${name}: ${size * factor}px !important }`
-    )
+  const rules = await page.evaluate(
+    times =>
+      [...document.styleSheets]
+        .flatMap(sheet => [...sheet.cssRules])
+        .map(rule => rule.cssText.match(/^(\S+) \{ (font-size|line-height): (\d+)px; \}$/))
+        .flatMap(it => (it ? `${it[1]} { ${it[2]}: ${Number(it[3]) * times}px !important }` : [])),
+    factor
   );
+  expect(rules).not.toEqual([]);
   const field = `textarea { font-size: ${16 * factor}px !important }`;
-  await page.addStyleTag({ content: [...rules.flat(), field].join('\n') });
+  await page.addStyleTag({ content: [...rules, field].join('\n') });
 }
 
 export async function expectUsable(page: Page): Promise<void> {

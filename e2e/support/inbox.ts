@@ -9,7 +9,8 @@ import { expect } from './fixtures';
 const startingWith = (name: string): RegExp => new RegExp(`^${escapeRegExp(name)}(,|$)`);
 
 /** Every drawn row, from the top. */
-export const inboxRows = (page: Page): Locator => page.getByTestId('conversation-row');
+export const inboxRows = (page: Page): Locator =>
+  page.getByTestId('conversation-row').filter({ visible: true });
 
 export const inboxRow = (page: Page, title: string): Locator =>
   inboxRows(page).and(page.getByRole('button', { name: startingWith(title) }));

@@ -4,7 +4,7 @@ import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import Header from '@/components/ui/Header';
 import IconButton from '@/components/ui/IconButton';
 import SearchField from '@/components/ui/SearchField';
-import { useUnreadTotals } from '@/hooks/useInbox';
+import { useFilterCounts } from '@/hooks/useInbox';
 import type { InboxFilter } from '@/services/messaging/types';
 import { space } from '@/theme';
 import FilterChips from './FilterChips';
@@ -20,7 +20,7 @@ interface Props {
 }
 
 function InboxHeader({ filter, onFilter, search, onSearch }: Props): ReactNode {
-  const totals = useUnreadTotals();
+  const totals = useFilterCounts();
   const searching = search !== null;
   const searchButton = useRef<View>(null);
 

@@ -20,6 +20,7 @@ interface Props {
 
 export default function InboxList({ filter, search, onShowAll }: Props): ReactNode {
   const rows = useInboxRows(filter, search);
+  const unfiltered = useInboxRows('all', search);
   const today = startOfDay(useServerNow(MINUTE)).getTime();
   const [sheet, setSheet] = useState<RowSheet | null>(null);
   return (
@@ -27,9 +28,8 @@ export default function InboxList({ filter, search, onShowAll }: Props): ReactNo
       <RowList
         view={`${filter} ${search}`}
         rows={rows}
-        renderRow={row => (
-          <ConversationRow key={row.id} row={row} today={today} onSheet={setSheet} />
-        )}
+        unfiltered={unfiltered}
+        renderRow={row => <ConversationRow row={row} today={today} onSheet={setSheet} />}
         header={
           <>
             {!search && <AlertsBanner />}

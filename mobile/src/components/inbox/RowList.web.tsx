@@ -10,16 +10,26 @@ import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
+import { passesFilter } from '@/services/messaging/views/rows';
 import { sizes, space } from '@/theme';
 import type { RowListProps } from './row-list';
 import { closeSwipedRow } from './swipe';
 
 const LEAST_ROW_HEIGHT = sizes.avatar.row + 2 * space.md + space.sm;
+/** The title, the filter and the tab bar. */
+const LEAST_BARS_HEIGHT = 3 * sizes.touch;
 const SCROLL_EVERY_MS = 50;
 
-export default function RowList({ rows, renderRow, header, empty, view }: RowListProps): ReactNode {
+export default function RowList({
+  rows,
+  unfiltered,
+  renderRow,
+  header,
+  empty,
+  view,
+}: RowListProps): ReactNode {
   const list = useRef<ScrollView>(null);
-  const { height } = useWindowDimensions();
+  const height = Math.max(LEAST_ROW_HEIGHT, useWindowDimensions().height - LEAST_BARS_HEIGHT);
   const [scrolled, setScrolled] = useState({ view, screens: 0 });
   const screens = scrolled.view === view ? scrolled.screens : 0;
   useScrollToTop(list);
@@ -31,7 +41,14 @@ export default function RowList({ rows, renderRow, header, empty, view }: RowLis
     if (reached !== screens) setScrolled({ view, screens: reached });
   }
 
-  const drawn = rows.slice(0, Math.ceil(((screens + 1) * height) / LEAST_ROW_HEIGHT));
+  const perScreen = Math.ceil(height / LEAST_ROW_HEIGHT);
+  const shown = new Set(rows.slice(0, (screens + 1) * perScreen).map(row => row.id));
+  // The first screen of each filter waits hidden, so that a switch builds no row.
+  const waiting = new Set(
+    (['chat', 'app'] as const).flatMap(filter =>
+      unfiltered.filter(row => passesFilter(row.kind, filter)).slice(0, perScreen)
+    )
+  );
   return (
     <ScrollView
       ref={list}
@@ -40,7 +57,16 @@ export default function RowList({ rows, renderRow, header, empty, view }: RowLis
       contentContainerStyle={styles.content}
     >
       {header}
-      {rows.length === 0 ? empty : <View style={styles.rows}>{drawn.map(renderRow)}</View>}
+      {rows.length === 0 && empty}
+      <View style={styles.rows}>
+        {unfiltered
+          .filter(row => shown.has(row.id) || waiting.has(row))
+          .map(row => (
+            <div key={row.id} hidden={!shown.has(row.id)}>
+              {renderRow(row)}
+            </div>
+          ))}
+      </View>
     </ScrollView>
   );
 }

@@ -4,6 +4,8 @@ import type { InboxRow } from '@/services/messaging/types';
 
 export interface RowListProps {
   rows: InboxRow[];
+  /** The rows under every filter. A list may prepare those that the next filter would show. */
+  unfiltered: InboxRow[];
   renderRow: (row: InboxRow) => ReactElement;
   /** Scrolls with the rows. */
   header: ReactElement;

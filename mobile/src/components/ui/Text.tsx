@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeProps } from 'react-native';
 import { typography, weights, type TextVariant } from '@/theme';
 
 export interface TextProps extends NativeProps {
@@ -20,13 +20,23 @@ export default function Text({
   return (
     <NativeText
       style={[
-        typography[variant],
+        variants[variant],
         color ? { color } : null,
-        weight && { fontWeight: weights[weight] },
-        centered && { textAlign: 'center' },
+        weight && styles[weight],
+        centered && styles.centered,
         style,
       ]}
       {...rest}
     />
   );
 }
+
+// A browser draws text faster from a style sheet's classes than from inline styles.
+const variants = StyleSheet.create(typography);
+const styles = StyleSheet.create({
+  regular: { fontWeight: weights.regular },
+  medium: { fontWeight: weights.medium },
+  semibold: { fontWeight: weights.semibold },
+  bold: { fontWeight: weights.bold },
+  centered: { textAlign: 'center' },
+});
