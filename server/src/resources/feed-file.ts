@@ -2,6 +2,7 @@
 import { webAddress } from '@campus/contract/fields';
 import { MAX_RESOURCE_TITLE } from '@campus/contract/resources';
 import { decodeBuffer } from 'encoding-sniffer';
+import { escape } from 'es-toolkit';
 import { parseFeed } from 'feedsmith';
 import { invalid } from '../http/refusal';
 import { plainText } from '../square/html';
@@ -20,17 +21,21 @@ export interface FeedEntry {
   publishedAt: number | undefined;
 }
 
-type RawEntry = Partial<Record<'title' | 'summary' | 'link' | 'date', string>>;
+type RawEntry = Partial<Record<'title' | 'titleType' | 'summary' | 'link' | 'date', string>> & {
+  /** Each `xml:base` around the link, outermost first. */
+  bases?: (string | undefined)[];
+};
 
 const MAX_ENTRIES = 500;
 const link = webAddress('The link');
 
 function rawEntries(text: string): RawEntry[] | undefined {
-  const { format, feed } = parseFeed(text);
+  const { format, feed } = parseFeed(text, { maxItems: MAX_ENTRIES });
   switch (format) {
     case 'rss':
-      return feed.items?.map(({ title, description, link, guid, pubDate, dc }) => ({
+      return feed.items?.map(({ title, description, link, guid, pubDate, dc, xml }) => ({
         title,
+        bases: [feed.xml?.base, xml?.base],
         summary: description,
         link:
           link ??
@@ -45,8 +50,10 @@ function rawEntries(text: string): RawEntry[] | undefined {
         date: dc?.dates?.[0],
       }));
     case 'atom':
-      return feed.entries?.map(({ title, summary, links, published, updated }) => ({
+      return feed.entries?.map(({ title, summary, links, published, updated, xml }) => ({
         title: title?.value,
+        titleType: title?.type,
+        bases: [feed.xml?.base, xml?.base],
         summary: summary?.value,
         link: links?.find(({ rel = 'alternate' }) => rel === 'alternate')?.href,
         date: published ?? updated,
@@ -61,6 +68,26 @@ function rawEntries(text: string): RawEntry[] | undefined {
   }
 }
 
+// RSS does not say whether a title is HTML, and "Using List<String>" is not.
+const MARKUP = /<\/[a-z]|<(?:br|img|p)\b|&#?\w+;/i;
+
+function titleOf({ title, titleType, summary = '' }: RawEntry): string {
+  const text = (title ?? summary).slice(0, 5000);
+  const isHtml = titleType ? titleType.includes('html') : MARKUP.test(text);
+  return plainText(isHtml ? text : escape(text), MAX_RESOURCE_TITLE);
+}
+
+function urlOf({ link: target, bases = [] }: RawEntry, feedUrl: string): string | undefined {
+  const resolve = (base: string, next = ''): string => URL.parse(next, base)?.href ?? '';
+  return target && link.safeParse([...bases, target].reduce(resolve, feedUrl)).data;
+}
+
+/** A date such as 01/02/2026 has two readings, so it counts as none. */
+function timeOf({ date = '' }: RawEntry): number | undefined {
+  const time = /^\d{4}\D|[a-z]{3}.*\d{2}/i.test(date) ? Date.parse(date) : NaN;
+  return time > 0 ? time : undefined;
+}
+
 /** Entries that lead to no web page are left out. */
 export function readFeedFile({ bytes, url: base, charset }: FeedFile): FeedEntry[] {
   let entries: RawEntry[];
@@ -73,13 +100,12 @@ export function readFeedFile({ bytes, url: base, charset }: FeedFile): FeedEntry
   } catch {
     throw invalid('That address does not give an RSS or Atom feed.', 'url');
   }
-  return entries.slice(0, MAX_ENTRIES).flatMap(entry => {
-    const { data: url } = link.safeParse(entry.link && URL.parse(entry.link, base)?.href);
-    if (!url) return [];
-    const title = plainText(
-      (entry.title ?? entry.summary ?? '').slice(0, 5000),
-      MAX_RESOURCE_TITLE
-    );
-    return { url, title: title || url, publishedAt: Date.parse(entry.date ?? '') || undefined };
+  const linked = entries.flatMap(entry => {
+    const url = urlOf(entry, base);
+    return url ? { url, title: titleOf(entry) || url, publishedAt: timeOf(entry) } : [];
   });
+  if (entries.length && !linked.length) {
+    throw invalid('No entry in that feed links to a web page.', 'url');
+  }
+  return linked;
 }
