@@ -80,6 +80,16 @@ async function readText() {
 const parseNumber = stored =>
   Math.abs(stored) < 1e15 ? String(Number(stored)) : Number(stored).toExponential(5);
 
+/** Parsing a long sheet takes many seconds, and counting its filled rows does not. */
+function refuseLongSheets(parts) {
+  for (const [name, part] of Object.entries(parts)) {
+    if (!name.includes('worksheets/')) continue;
+    const rows = new TextDecoder().decode(part).split('</row>');
+    const filled = rows.filter(row => /<[vt]>[^<\s]/.test(row));
+    if (filled.length > maxRows) throw new Refused(413, tooManyRows);
+  }
+}
+
 async function readWorkbook() {
   const { unzipSync, zipSync } = await import('fflate');
   const { default: readXlsxFile } = await import('read-excel-file/node');
@@ -95,6 +105,7 @@ async function readWorkbook() {
       );
     },
   });
+  refuseLongSheets(parts);
   const sheets = await readXlsxFile(Buffer.from(zipSync(parts, { level: 0 })), { parseNumber });
   return {
     encoding: null,

@@ -189,6 +189,16 @@ test.each<[string, () => string | Uint8Array | Promise<Uint8Array>, number, RegE
   ['over 20 MB', () => Buffer.alloc(20 * 2 ** 20 + 1), 413, /20 MB/],
   ['over 100,000 rows', () => `id,name,email${'\n1,a,a@b'.repeat(100_001)}`, 413, /100,000 rows/],
   [
+    'a sheet over 100,000 rows, before it is parsed',
+    async () => {
+      // No parser would take this sheet, so only the count can name the limit.
+      const sheet = strToU8(`<worksheet><${'<row><c><v>1</v></c></row>'.repeat(100_100)}`);
+      return zipSync({ ...unzipSync(await workbook(TABLE)), 'xl/worksheets/sheet1.xml': sheet });
+    },
+    413,
+    /100,000 rows/,
+  ],
+  [
     'a small workbook that inflates',
     async () => {
       const parts = unzipSync(await workbook(TABLE));
