@@ -1,7 +1,7 @@
 // Opens SQLite or PostgreSQL so that one set of queries behaves the same on both.
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect, type SqliteDatabase } from 'kysely';
+import { Kysely, PostgresDialect, SqliteAdapter, SqliteDialect, type SqliteDatabase } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -37,6 +37,19 @@ function openSqlite(file: string): SqliteDatabase {
   return { prepare: query => statements.memo(query), close: () => sqlite.close() };
 }
 
+// Kysely denies this of SQLite, and so would commit a migration apart from the record that it ran.
+class TransactionalAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+class TransactionalSqliteDialect extends SqliteDialect {
+  override createAdapter(): SqliteAdapter {
+    return new TransactionalAdapter();
+  }
+}
+
 function openPostgres(connectionString: string, log: Logger): pg.Pool {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -51,7 +64,7 @@ export function connectDatabase({ DATABASE_URL, DATA_DIR }: Settings, log: Logge
   const db = new Kysely<Tables>({
     dialect: DATABASE_URL
       ? new PostgresDialect({ pool: openPostgres(DATABASE_URL, log) })
-      : new SqliteDialect({ database: openSqlite(sqliteFile(DATA_DIR)) }),
+      : new TransactionalSqliteDialect({ database: openSqlite(sqliteFile(DATA_DIR)) }),
   });
   return {
     db,

@@ -22,15 +22,12 @@ const migrations: Record<string, Migration> = {
   '009-groups': groups,
 };
 
-// Kysely wraps migrations in a transaction on PostgreSQL only; a crash must not leave half a one.
-const atomic = ({ up }: Migration): Migration => ({
-  up: db => (db.isTransaction ? up(db) : db.transaction().execute(up)),
-});
-
-/** Brings the database up to date. Kysely's lock lets several nodes start at once. */
+/** Brings the database up to date, in one transaction. Kysely's lock lets nodes start at once. */
 export async function migrate(db: Db): Promise<void> {
-  const getMigrations = async (): Promise<Record<string, Migration>> =>
-    Object.fromEntries(Object.entries(migrations).map(([name, step]) => [name, atomic(step)]));
-  const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+  const provider = { getMigrations: async () => migrations };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
+    throw new Error('A later version has migrated it. Install that version, or restore a backup.');
+  }
   if (error) throw error;
 }
