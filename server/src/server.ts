@@ -20,6 +20,7 @@ export async function startServer(ctx: Context, webDir?: string): Promise<Runnin
   const app = await buildApp(ctx, webDir);
   const stopJobs = scheduleJobs(ctx, jobs);
   const stop = once(async () => {
+    ctx.stopping.abort();
     await app.close();
     await stopJobs();
     await ctx.close();

@@ -10,6 +10,14 @@ const wholeNumber = (min: number, max: number): z.ZodType<number> => {
   return z.coerce.number(error).int(error).min(min, error).max(max, error);
 };
 
+const proxy = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
 const environment = z.object({
   PORT: wholeNumber(0, 65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
@@ -20,9 +28,18 @@ const environment = z.object({
   DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host/campus'),
   REDIS_URL: address(/^rediss?$/, 'redis://host:6379'),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.school.edu'),
-  MAIL_FROM: z.string().optional(),
+  MAIL_FROM: z
+    .string()
+    .includes('@', 'must hold an address, such as Campus <campus@school.edu>')
+    .optional(),
   PUBLIC_URL: address(/^https?$/, 'https://campus.school.edu'),
-  TRUST_PROXY: z.string().default('loopback'),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      list => list.split(',').every(item => proxy.safeParse(item.trim()).success),
+      'must list addresses or ranges, such as loopback,10.0.0.0/8'
+    )
+    .default('loopback'),
   SEND_RATE_LIMIT: wholeNumber(1, 1e9).default(1200),
   FEEDS_ALLOW_PRIVATE: z.stringbool('must be true or false').default(false),
   LOG_LEVEL: z

@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import type { Tables } from '../db/schema';
 import { ON } from '../db/values';
 import type { Tx } from '../db/writer';
+import { sweep } from '../jobs/sweep';
 import { settleFollows } from './follows';
 
 export const SWEEP_START = '';
@@ -70,9 +71,8 @@ async function sweepOnce(tx: Tx, orgId: string): Promise<boolean> {
   return sweepAfter !== null;
 }
 
-async function finishSweep(ctx: Context, orgId: string): Promise<void> {
-  while (await ctx.write(tx => sweepOnce(tx, orgId)));
-}
+const finishSweep = (ctx: Context, orgId: string): Promise<void> =>
+  sweep(ctx, tx => sweepOnce(tx, orgId));
 
 /** Applies a changed scope: to the first members in this write, and to the rest after it. */
 export async function applyScope(ctx: Context, tx: Tx, orgId: string): Promise<void> {

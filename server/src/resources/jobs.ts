@@ -8,6 +8,7 @@ export const resourceJobs: Job[] = [
     everyMs: HOUR,
     async run(ctx) {
       for (const feed of await ctx.db.selectFrom('resource_feeds').selectAll().execute()) {
+        if (ctx.stopping.signal.aborted) return;
         await refreshFeed(ctx, feed);
       }
     },

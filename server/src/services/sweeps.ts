@@ -2,6 +2,7 @@
 import { DUE_SOON_MS } from '@campus/contract/service-score';
 import type { Context } from '../context';
 import type { Tx } from '../db/writer';
+import { sweep } from '../jobs/sweep';
 import { SWEEP_START } from '../orgs/forced-follows';
 import { NOTICES_PER_WRITE, owedPushes, pushRecommendations, sendPushes } from './pushes';
 
@@ -36,9 +37,8 @@ async function sweepOnce(tx: Tx, serviceId: string): Promise<boolean> {
   return lastDone !== undefined;
 }
 
-async function finishSweep(ctx: Context, serviceId: string): Promise<void> {
-  while (await ctx.write(tx => sweepOnce(tx, serviceId)));
-}
+const finishSweep = (ctx: Context, serviceId: string): Promise<void> =>
+  sweep(ctx, tx => sweepOnce(tx, serviceId));
 
 /** Tells whom a new or changed service now suits: the first in this write, the rest after it. */
 export async function announceService(ctx: Context, tx: Tx, serviceId: string): Promise<void> {
@@ -84,6 +84,4 @@ async function workOffBacklog(tx: Tx): Promise<boolean> {
   return true;
 }
 
-export async function finishPushBacklog(ctx: Context): Promise<void> {
-  while (await ctx.write(workOffBacklog));
-}
+export const finishPushBacklog = (ctx: Context): Promise<void> => sweep(ctx, workOffBacklog);
