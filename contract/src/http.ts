@@ -44,8 +44,8 @@ export type ErrorReply = z.infer<typeof errorReply>;
 export const done = z.object({});
 
 export const PAGE_SIZE = 30;
-// A cursor can hold a name of 100 characters, in any script.
-export const pageQuery = z.object({ cursor: z.string().max(1000).optional() });
+// A cursor can hold a long name in any script, which normalising may lengthen further.
+export const pageQuery = z.object({ cursor: z.string().max(5000).optional() });
 export const pageOf = <Item extends z.ZodType>(
   item: Item
 ): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> =>

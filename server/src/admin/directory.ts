@@ -4,7 +4,7 @@ import type { Page, RouteRequest } from '@campus/contract/http';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Db } from '../db/schema';
 import { matchesWords } from '../groups/name-search';
-import { nameKey, PAGE_QUERY_LIMIT, readCursor, toPage } from '../http/paging';
+import { readPage } from '../http/paging';
 import { notFound } from '../http/refusal';
 import { selectEntries, withClassesAndUnits, type EntryRow } from '../roster/entries';
 import { selectAdmins } from './last-admin';
@@ -46,16 +46,11 @@ export async function searchRoster(
   schoolId: string,
   { q, filter, cursor }: RouteRequest<typeof adminRoutes.members>['query']
 ): Promise<Page<RosterEntry>> {
-  const [after = ''] = readCursor(cursor, nameKey) ?? [];
   const adminIds = await adminEntryIds(db, schoolId);
-  const rows = await selectEntries(db, schoolId)
+  const entries = selectEntries(db, schoolId)
     .where(eb => (filter === 'admins' ? eb('id', 'in', adminIds) : FILTERS[filter]))
-    .where(matchesPerson(q))
-    .where('memberNo', '>', after)
-    .orderBy('memberNo')
-    .limit(PAGE_QUERY_LIMIT)
-    .execute();
-  const page = toPage(rows, row => [row.memberNo, row.id]);
+    .where(matchesPerson(q));
+  const page = await readPage(entries, cursor, { texts: ['memberNo'] });
   return { ...page, items: await present(db, page.items, adminIds) };
 }
 

@@ -3,7 +3,7 @@ import type { RosterClass } from '@campus/contract/groups';
 import type { Page } from '@campus/contract/http';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Db, Tables } from '../db/schema';
-import { nameKey, PAGE_QUERY_LIMIT, readCursor, toPage } from '../http/paging';
+import { mapPage, readPage } from '../http/paging';
 import { invalid } from '../http/refusal';
 import { nameKeyOf } from '../orgs/create';
 import { activeOwner, GROUP_SUMMARY } from './access';
@@ -34,19 +34,11 @@ export async function listClasses(
   schoolId: string,
   { q, cursor }: Search
 ): Promise<Page<RosterClass>> {
-  const after = readCursor(cursor, nameKey);
-  const rows = await selectClasses(db, schoolId)
+  const classes = selectClasses(db, schoolId)
     .select([...GROUP_SUMMARY, studentCount, runners])
-    .where(matchesWords('title', q))
-    .$if(!!after, query => query.where(sql<boolean>`(title, id) > (${sql.join(after!)})`))
-    .orderBy('title')
-    .orderBy('id')
-    .limit(PAGE_QUERY_LIMIT)
-    .execute();
-  return toPage(
-    rows.map(row => ({ ...row, unclaimed: !row.runners })),
-    row => [row.name, row.id]
-  );
+    .where(matchesWords('title', q));
+  const page = await readPage(classes, cursor, { texts: ['title', 'id'] });
+  return mapPage(page, row => ({ ...row, unclaimed: !row.runners }));
 }
 
 /** Also refuses a name that a roster file could not hold. */

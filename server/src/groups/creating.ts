@@ -2,7 +2,7 @@
 import { creatableTypes, type NewGroup } from '@campus/contract/groups';
 import type { Member } from '../accounts/sessions';
 import type { Tx } from '../db/writer';
-import { forbidden, invalid, Refusal } from '../http/refusal';
+import { forbidden, idInUse, invalid } from '../http/refusal';
 import { addMembers, createConversation, updateConversation } from '../messages/membership';
 import { requireGroup, roleIn } from './access';
 import { addToGroup } from './adding';
@@ -19,7 +19,7 @@ async function ensureGroup(tx: Tx, member: Member, { id, type, name }: NewGroup)
     .executeTakeFirst();
   if (existing) {
     const isOwn = existing.groupType === type && (await roleIn(tx.db, id, member.id)) === 'owner';
-    if (!isOwn) throw new Refusal(409, 'That id is already in use.');
+    if (!isOwn) throw idInUse();
     if (existing.title !== name) await renameGroup(tx, member, id, name);
     return;
   }

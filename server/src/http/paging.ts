@@ -1,30 +1,58 @@
 // Keyset paging. A cursor is the last row's sort key, so a page costs the same however deep it is.
 import { PAGE_SIZE, type Page } from '@campus/contract/http';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import * as z from 'zod';
 import { invalid } from './refusal';
 
-/** Query this many rows: the extra one shows whether another page follows. */
-export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;
+type Column = string | RawBuilder<unknown>;
+
+/** Sorts by the columns in `numbers` and then those in `texts`. Together they must be unique. */
+export interface Sort {
+  numbers?: Column[];
+  texts?: Column[];
+  order?: 'asc' | 'desc';
+}
 
 const keyText = z.string().refine(text => !text.includes('\0'));
-/** The usual sort keys, each with an id to break ties. */
-export const timeKey = z.tuple([z.int(), keyText]);
-export const nameKey = z.tuple([keyText, keyText]);
 
-export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>): Key | undefined {
-  if (!cursor) return undefined;
+function readCursor(cursor: string, { numbers = [], texts = [] }: Sort): RawBuilder<unknown>[] {
   try {
-    return key.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+    const key = JSON.parse(Buffer.from(cursor, 'base64url').toString()) as unknown[];
+    return [
+      ...numbers.map((_, index) => sql`cast(${z.int().parse(key[index])} as bigint)`),
+      ...texts.map((_, index) => sql.val(keyText.parse(key[numbers.length + index]))),
+    ];
   } catch {
     throw invalid('That cursor did not come from this list.', 'cursor');
   }
 }
 
-export function toPage<Row>(rows: Row[], keyOf: (row: Row) => unknown): Page<Row> {
+/** The page of `query` that follows `cursor`, or its first. */
+export async function readPage<Schema, From extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, From, Row>,
+  cursor: string | undefined,
+  sort: Sort
+): Promise<Page<Row>> {
+  const { numbers = [], texts = [], order = 'asc' } = sort;
+  const columns = [...numbers, ...texts].map(by => (typeof by === 'string' ? sql.ref(by) : by));
+  // The extra row shows whether another page follows.
+  let page = query.clearOrderBy().limit(PAGE_SIZE + 1);
+  for (const column of columns) page = page.orderBy(column, order);
+  if (cursor) {
+    const [key, last] = [sql.join(columns), sql.join(readCursor(cursor, sort))];
+    page = page.where(sql<boolean>`(${key}) ${sql.raw(order === 'asc' ? '>' : '<')} (${last})`);
+  }
+  const rows = (await page
+    .select(columns.map((column, index) => column.as(`sortKey${index}`)))
+    .execute()) as unknown as (Row & Record<string, unknown>)[];
+
   const items = rows.slice(0, PAGE_SIZE);
-  const last = rows.length > PAGE_SIZE ? items.at(-1) : undefined;
-  return {
-    items,
-    nextCursor: last ? Buffer.from(JSON.stringify(keyOf(last))).toString('base64url') : null,
-  };
+  if (rows.length <= PAGE_SIZE) return { items, nextCursor: null };
+  const lastKey = columns.map((_, index) => items.at(-1)?.[`sortKey${index}`]);
+  return { items, nextCursor: Buffer.from(JSON.stringify(lastKey)).toString('base64url') };
 }
+
+export const mapPage = <Row, Item>(page: Page<Row>, toItem: (row: Row) => Item): Page<Item> => ({
+  ...page,
+  items: page.items.map(row => toItem(row)),
+});

@@ -19,3 +19,6 @@ export const notFound = (thing: string): Refusal =>
 
 export const invalid = (message: string, field?: string): Refusal =>
   new Refusal(422, message, field ? { fields: { [field]: message } } : {});
+
+/** For a create whose client-made id belongs to something else. */
+export const idInUse = (): Refusal => new Refusal(409, 'That id is already in use.');

@@ -1,19 +1,13 @@
+import { requireSchoolmate } from '../accounts/schoolmates';
 import type { Member } from '../accounts/sessions';
 import type { Tx } from '../db/writer';
-import { invalid, notFound } from '../http/refusal';
+import { invalid } from '../http/refusal';
 import { addMembers, createConversation, updateMember } from './membership';
 
 /** Returns the pair's one conversation, which is made on first use. */
 export async function openDirect(tx: Tx, member: Member, peerId: string): Promise<string> {
   if (peerId === member.id) throw invalid('Choose someone other than yourself.', 'userId');
-  const peer = await tx.db
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', peerId)
-    .where('schoolId', '=', member.schoolId)
-    .where('status', '=', 'verified')
-    .executeTakeFirst();
-  if (!peer) throw notFound('member');
+  await requireSchoolmate(tx.db, member, peerId);
 
   const lookupKey = [member.id, peerId].sort().join(' ');
   const existing = await tx.db

@@ -2,11 +2,10 @@
 import type { Page } from '@campus/contract/http';
 import type { Message, OwnMessage } from '@campus/contract/messages';
 import { sql } from 'kysely';
-import * as z from 'zod';
 import { seq } from '@campus/contract/conversations';
 import type { Member } from '../accounts/sessions';
 import type { Db } from '../db/schema';
-import { PAGE_QUERY_LIMIT, readCursor, timeKey, toPage } from '../http/paging';
+import { mapPage, readPage } from '../http/paging';
 import { requireMembership } from './access';
 import { selectMessages, toMessage } from './message-rows';
 
@@ -34,22 +33,19 @@ export async function readTrackedAndPinned(
   cursor: string | undefined,
   now: number
 ): Promise<Page<Message>> {
-  const { lastSeq } = await requireMembership(db, member, conversationId);
-  const [before = lastSeq + 1] = readCursor(cursor, z.tuple([seq])) ?? [];
+  await requireMembership(db, member, conversationId);
   const numbers = sql<number>`(
     select seq from messages where "conversationId" = ${conversationId} and tracked = 1
     union
     select seq from messages where "conversationId" = ${conversationId} and "pinnedUntil" > ${now}
   )`;
-  const rows = await selectMessages(db)
+  const messages = selectMessages(db)
     .where('conversationId', '=', conversationId)
     .where('seq', 'in', numbers)
-    .where(sql`seq + 0`, '<', before) // `+ 0` keeps the planner from walking the whole chat.
-    .where('deletedAt', 'is', null)
-    .orderBy('seq', 'desc')
-    .limit(PAGE_QUERY_LIMIT)
-    .execute();
-  return toPage(rows.map(toMessage), message => [message.seq]);
+    .where('deletedAt', 'is', null);
+  // `+ 0` keeps the planner from walking the whole chat.
+  const page = await readPage(messages, cursor, { numbers: [sql`seq + 0`], order: 'desc' });
+  return mapPage(page, toMessage);
 }
 
 export async function readOwnMessages(
@@ -57,18 +53,15 @@ export async function readOwnMessages(
   member: Member,
   cursor: string | undefined
 ): Promise<Page<OwnMessage>> {
-  const after = readCursor(cursor, timeKey);
-  let newest = db
+  const own = db
     .selectFrom('messages')
     .select('id')
     .where('senderId', '=', member.id)
-    .where('deletedAt', 'is', null)
-    .orderBy('sentAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(PAGE_QUERY_LIMIT);
-  if (after) {
-    newest = newest.where(eb => eb(eb.refTuple('sentAt', 'id'), '<', eb.tuple(...after)));
-  }
+    .where('deletedAt', 'is', null);
+  const page = await readPage(own, cursor, { numbers: ['sentAt'], texts: ['id'], order: 'desc' });
+  const ids = page.items.map(({ id }) => id);
+  if (!ids.length) return { items: [], nextCursor: null };
+
   const rows = await selectMessages(db)
     .leftJoin('members', join =>
       join
@@ -77,15 +70,13 @@ export async function readOwnMessages(
     )
     .leftJoin('users as peer', 'peer.id', 'members.peerId')
     .select('peer.displayName as peerName')
-    .where('messages.id', 'in', newest)
+    .where('messages.id', 'in', ids)
     .orderBy('sentAt', 'desc')
     .orderBy('messages.id', 'desc')
     .execute();
-  return toPage(
-    rows.map(row => ({
-      ...toMessage(row),
-      conversationTitle: row.peerName ?? row.conversationTitle,
-    })),
-    message => [message.sentAt, message.id]
-  );
+  const items = rows.map(row => ({
+    ...toMessage(row),
+    conversationTitle: row.peerName ?? row.conversationTitle,
+  }));
+  return { ...page, items };
 }

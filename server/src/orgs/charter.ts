@@ -7,22 +7,19 @@ import type { Context } from '../context';
 import type { Db } from '../db/schema';
 import type { Tx } from '../db/writer';
 import { matchesWords } from '../groups/name-search';
-import { PAGE_QUERY_LIMIT, toPage } from '../http/paging';
+import { readPage } from '../http/paging';
 import { invalid } from '../http/refusal';
 import { updateConversation } from '../messages/membership';
-import { afterRow } from './after-row';
 import { createOrg, findOrgByName, nameKeyOf } from './create';
 import { applyScope } from './forced-follows';
 import { requireOrg } from './queries';
 
-const UNIT_ORDER = sql`roster_units.name`;
-
-export async function listUnits(
+export function listUnits(
   db: Db,
   { schoolId }: Member,
   { q, cursor }: { q: string; cursor?: string }
 ): Promise<Page<{ id: string; name: string; people: number }>> {
-  const rows = await db
+  const units = db
     .selectFrom('roster_units')
     .select(['id', 'name'])
     .select(
@@ -31,12 +28,8 @@ export async function listUnits(
       )
     )
     .where('schoolId', '=', schoolId)
-    .where(matchesWords('name', q))
-    .where(afterRow('roster_units', UNIT_ORDER, cursor))
-    .orderBy(UNIT_ORDER)
-    .limit(PAGE_QUERY_LIMIT)
-    .execute();
-  return toPage(rows, unit => unit.id);
+    .where(matchesWords('name', q));
+  return readPage(units, cursor, { texts: ['name'] });
 }
 
 async function checkCharter(
@@ -72,7 +65,6 @@ export async function openOrg(
     .where('id', '=', id)
     .union(eb => eb.selectFrom('users').select('id').where('id', '=', id))
     .executeTakeFirst();
-  // Socket rooms are named by conversations' and members' ids alike, so neither may be reused.
   if (!repeated) {
     await checkCharter(tx.db, schoolId, id, charter);
     await createOrg(tx, { ...charter, id, schoolId, ownerId: admin.id });

@@ -7,15 +7,14 @@ import type { Member } from '../accounts/sessions';
 import type { Db, Tables } from '../db/schema';
 import type { Flag } from '../db/values';
 import { matchesWords } from '../groups/name-search';
-import { PAGE_QUERY_LIMIT, toPage } from '../http/paging';
+import { mapPage, readPage } from '../http/paging';
 import { notFound } from '../http/refusal';
-import { afterRow } from './after-row';
 import { EVERYONE, peerCohorts } from './follower-counts';
 
 const RECOMMENDED = 3;
 
 const kindRanks = ORG_KINDS.map((kind, rank) => sql`when ${sql.lit(kind)} then ${sql.lit(rank)}`);
-const MATRIX_ORDER = sql`case orgs.kind ${sql.join(kindRanks, sql` `)} end, orgs."nameKey"`;
+const KIND_RANK = sql`case orgs.kind ${sql.join(kindRanks, sql` `)} end`;
 
 type SummaryRow = Omit<OrgSummary, 'following'> & { forced: Flag | null };
 
@@ -51,14 +50,12 @@ export async function listOrgs(
   member: Member,
   { q = '', cursor, mine = false }: { q?: string; cursor?: string; mine?: boolean }
 ): Promise<Page<OrgSummary>> {
-  const rows = await selectSummaries(db, member)
+  const orgs = selectSummaries(db, member)
     .where(matchesWords('orgs.nameKey', q))
-    .where(afterRow('orgs', MATRIX_ORDER, cursor))
-    .$if(mine, query => query.where('org_roles.role', 'is not', null))
-    .orderBy(MATRIX_ORDER)
-    .limit(PAGE_QUERY_LIMIT)
-    .execute();
-  return toPage(rows.map(withFollowing), org => org.id);
+
+    .$if(mine, query => query.where('org_roles.role', 'is not', null));
+  const page = await readPage(orgs, cursor, { numbers: [KIND_RANK], texts: ['orgs.nameKey'] });
+  return mapPage(page, withFollowing);
 }
 
 export async function recommendOrgs(db: Db, member: Member): Promise<RecommendedOrg[]> {

@@ -1,18 +1,15 @@
 // The rules for changing who runs an account.
 import type { Page } from '@campus/contract/http';
 import type { OrgRole, RoleHolder } from '@campus/contract/orgs';
-import { sql } from 'kysely';
+import { requireSchoolmate } from '../accounts/schoolmates';
 import type { Member } from '../accounts/sessions';
 import type { Db } from '../db/schema';
 import type { Tx } from '../db/writer';
-import { PAGE_QUERY_LIMIT, toPage } from '../http/paging';
-import { forbidden, notFound } from '../http/refusal';
+import { mapPage, readPage } from '../http/paging';
+import { forbidden } from '../http/refusal';
 import { requireOwner } from './account';
-import { afterRow } from './after-row';
 import { requireOrg } from './queries';
 import { storeRole } from './roles';
-
-const NAME_ORDER = sql`users."displayName", users.id`;
 
 export async function listRoles(
   db: Db,
@@ -22,17 +19,13 @@ export async function listRoles(
 ): Promise<Page<RoleHolder>> {
   const { myRole } = await requireOrg(db, member, orgId);
   if (!myRole && !member.isAdmin) throw forbidden('Only those who run an account see its roles.');
-  const rows = await db
+  const holders = db
     .selectFrom('org_roles')
     .innerJoin('users', 'users.id', 'org_roles.userId')
     .select(['id', 'displayName', 'avatarUrl', 'users.role', 'status', 'org_roles.role as orgRole'])
-    .where('orgId', '=', orgId)
-    .where(afterRow('users', NAME_ORDER, cursor))
-    .orderBy(NAME_ORDER)
-    .limit(PAGE_QUERY_LIMIT)
-    .execute();
-  const holders = rows.map(({ status, ...row }) => ({ ...row, suspended: status === 'suspended' }));
-  return toPage(holders, holder => holder.id);
+    .where('orgId', '=', orgId);
+  const page = await readPage(holders, cursor, { texts: ['displayName', 'users.id'] });
+  return mapPage(page, row => ({ ...row, suspended: row.status === 'suspended' }));
 }
 
 const ownersOf = (db: Db, orgId: string): Promise<{ id: string; status: string }[]> =>
@@ -43,17 +36,6 @@ const ownersOf = (db: Db, orgId: string): Promise<{ id: string; status: string }
     .where('orgId', '=', orgId)
     .where('org_roles.role', '=', 'owner')
     .execute();
-
-async function requireSchoolmate(db: Db, member: Member, userId: string): Promise<void> {
-  const found = await db
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userId)
-    .where('schoolId', '=', member.schoolId)
-    .where('status', '=', 'verified')
-    .executeTakeFirst();
-  if (!found) throw notFound('member');
-}
 
 /** A suspended owner cannot run the account, so they do not count as another one. */
 async function requireAnotherOwner(db: Db, orgId: string, userId: string): Promise<void> {

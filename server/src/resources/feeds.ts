@@ -4,8 +4,8 @@ import type { FeedChecked, NewFeed, ResourceFeed } from '@campus/contract/resour
 import type { Selectable } from 'kysely';
 import type { Context } from '../context';
 import type { Db, Tables } from '../db/schema';
-import { nameKey, PAGE_QUERY_LIMIT, readCursor, toPage } from '../http/paging';
-import { invalid, notFound, Refusal } from '../http/refusal';
+import { readPage } from '../http/paging';
+import { idInUse, invalid, notFound, Refusal } from '../http/refusal';
 import { downloadFeed } from './download';
 import { readFeedFile, type FeedEntry } from './feed-file';
 import { addEntries } from './resources';
@@ -15,21 +15,9 @@ type StoredFeed = Selectable<Tables['resource_feeds']>;
 const readEntries = async (ctx: Context, url: string): Promise<FeedEntry[]> =>
   readFeedFile(await downloadFeed(ctx.settings, url));
 
-export async function listFeeds(
-  db: Db,
-  schoolId: string,
-  cursor?: string
-): Promise<Page<ResourceFeed>> {
-  const after = readCursor(cursor, nameKey);
-  let query = db
-    .selectFrom('resource_feeds')
-    .selectAll()
-    .where('schoolId', '=', schoolId)
-    .orderBy('source')
-    .orderBy('id')
-    .limit(PAGE_QUERY_LIMIT);
-  if (after) query = query.where(eb => eb(eb.refTuple('source', 'id'), '>', eb.tuple(...after)));
-  return toPage(await query.execute(), ({ source, id }) => [source, id]);
+export function listFeeds(db: Db, schoolId: string, cursor?: string): Promise<Page<ResourceFeed>> {
+  const feeds = db.selectFrom('resource_feeds').selectAll().where('schoolId', '=', schoolId);
+  return readPage(feeds, cursor, { texts: ['source', 'id'] });
 }
 
 export async function requireFeed(db: Db, schoolId: string, id: string): Promise<StoredFeed> {
@@ -62,7 +50,7 @@ export async function addFeed(
       .onConflict(conflict => conflict.doNothing())
       .execute();
     const feed = await requireFeed(tx.db, schoolId, request.id);
-    if (feed.url !== request.url) throw new Refusal(409, 'That id is already in use.');
+    if (feed.url !== request.url) throw idInUse();
     return { feed, added: await addEntries(tx, feed, entries) };
   });
 }

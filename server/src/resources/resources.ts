@@ -3,30 +3,20 @@ import type { Page } from '@campus/contract/http';
 import type { NewResource, Resource } from '@campus/contract/resources';
 import type { Db } from '../db/schema';
 import type { Tx } from '../db/writer';
-import { PAGE_QUERY_LIMIT, readCursor, timeKey, toPage } from '../http/paging';
-import { invalid, notFound, Refusal } from '../http/refusal';
+import { readPage } from '../http/paging';
+import { idInUse, invalid, notFound } from '../http/refusal';
 import type { FeedEntry } from './feed-file';
 
 const urlKeyOf = (url: string): string =>
   createHash('sha256').update(new URL(url).href).digest('base64');
 
-export async function listResources(
-  db: Db,
-  schoolId: string,
-  cursor?: string
-): Promise<Page<Resource>> {
-  const after = readCursor(cursor, timeKey);
-  let query = db
+export function listResources(db: Db, schoolId: string, cursor?: string): Promise<Page<Resource>> {
+  const resources = db
     .selectFrom('resources')
     .selectAll()
     .where('schoolId', '=', schoolId)
-    .where('removed', '=', 0)
-    .orderBy('publishedAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(PAGE_QUERY_LIMIT);
-  if (after)
-    query = query.where(eb => eb(eb.refTuple('publishedAt', 'id'), '<', eb.tuple(...after)));
-  return toPage(await query.execute(), ({ publishedAt, id }) => [publishedAt, id]);
+    .where('removed', '=', 0);
+  return readPage(resources, cursor, { numbers: ['publishedAt'], texts: ['id'], order: 'desc' });
 }
 
 export async function addResource(
@@ -46,7 +36,7 @@ export async function addResource(
     .onConflict(conflict => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (!added) throw new Refusal(409, 'That id is already in use.');
+  if (!added) throw idInUse();
 }
 
 /** Returns how many were new. One with no date, or a date to come, takes the time it was found. */

@@ -4,17 +4,15 @@ import { tagsOf } from '@campus/contract/people';
 import { scoreService } from '@campus/contract/service-score';
 import type { Cohort, Recommendation, Service } from '@campus/contract/services';
 import { orderBy } from 'es-toolkit';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Member } from '../accounts/sessions';
 import type { Db, Tables } from '../db/schema';
 import type { Flag } from '../db/values';
 import { matchesWords } from '../groups/name-search';
-import { PAGE_QUERY_LIMIT, toPage } from '../http/paging';
+import { mapPage, readPage } from '../http/paging';
 import { notFound } from '../http/refusal';
-import { afterRow } from '../orgs/after-row';
 
 const RECOMMENDED = 5;
-const NAME_ORDER = sql`services."nameKey", services.id`;
 
 type ServiceRow = Omit<Service, 'serviceTags' | 'targetTags' | 'useful'> & {
   serviceTags: string;
@@ -39,7 +37,8 @@ const selectServices = (
     )
     .where('schoolId', '=', member.schoolId)
     .where('removedAt', 'is', null)
-    .orderBy(NAME_ORDER);
+    .orderBy('services.nameKey')
+    .orderBy('services.id');
 
 const toService = (row: ServiceRow): Service => ({
   ...row,
@@ -59,9 +58,9 @@ export async function listServices(
   member: Member,
   { tag, q, cursor }: { tag?: string; q: string; cursor?: string }
 ): Promise<Page<Service>> {
-  const rows = await selectServices(db, member)
+  const services = selectServices(db, member)
     .where(matchesWords('nameKey', q))
-    .where(afterRow('services', NAME_ORDER, cursor))
+
     .$if(tag !== undefined, query =>
       query.where('id', 'in', eb =>
         eb
@@ -69,10 +68,11 @@ export async function listServices(
           .select('serviceId')
           .where('tag', '=', tag ?? '')
       )
-    )
-    .limit(PAGE_QUERY_LIMIT)
-    .execute();
-  return toPage(rows.map(toService), service => service.id);
+    );
+  return mapPage(
+    await readPage(services, cursor, { texts: ['services.nameKey', 'services.id'] }),
+    toService
+  );
 }
 
 export async function listServiceTags(db: Db, { schoolId }: Member): Promise<string[]> {

@@ -6,7 +6,7 @@ import type { Member } from '../accounts/sessions';
 import type { Db } from '../db/schema';
 import type { Flag } from '../db/values';
 import type { Tx } from '../db/writer';
-import { PAGE_QUERY_LIMIT, readCursor, timeKey, toPage } from '../http/paging';
+import { mapPage, readPage } from '../http/paging';
 import { notFound } from '../http/refusal';
 import { requireOrg } from '../orgs/queries';
 import { requireService } from './queries';
@@ -20,28 +20,24 @@ export async function listItems(
   { schoolId }: Member,
   { cursor, id, level, status, ownerOrgId }: ItemFilter & { cursor?: string; id?: string }
 ): Promise<Page<ResponsibilityItem>> {
-  const after = readCursor(cursor, timeKey);
-  const rows = await db
+  const items = db
     .selectFrom('responsibility_items as item')
     .innerJoin('orgs', 'orgs.id', 'item.ownerOrgId')
     .leftJoin('services', 'services.id', 'item.serviceId')
     .selectAll('item')
     .select(['orgs.name as ownerName', 'services.name as serviceName'])
     .select([votes(1).as('useful'), votes(0).as('notUseful')])
-    .where(eb => eb.and({ 'item.schoolId': schoolId, 'item.id': id, level, status, ownerOrgId }))
-    .$if(after !== undefined, query =>
-      query.where(sql<boolean>`(item."createdAt", item.id) < (${sql.join(after ?? [])})`)
-    )
-    .orderBy('item.createdAt', 'desc')
-    .orderBy('item.id', 'desc')
-    .limit(PAGE_QUERY_LIMIT)
-    .execute();
-  const items = rows.map(({ serviceId, serviceName, useful, notUseful, ...row }) => ({
+    .where(eb => eb.and({ 'item.schoolId': schoolId, 'item.id': id, level, status, ownerOrgId }));
+  const page = await readPage(items, cursor, {
+    numbers: ['item.createdAt'],
+    texts: ['item.id'],
+    order: 'desc',
+  });
+  return mapPage(page, ({ serviceId, serviceName, useful, notUseful, ...row }) => ({
     ...row,
     owner: { id: row.ownerOrgId, name: row.ownerName },
     service: serviceId ? { id: serviceId, name: serviceName ?? '', useful, notUseful } : null,
   }));
-  return toPage(items, item => [item.createdAt, item.id]);
 }
 
 export async function requireItem(db: Db, admin: Member, id: string): Promise<ResponsibilityItem> {

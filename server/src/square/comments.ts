@@ -3,20 +3,17 @@ import { roleAllows } from '@campus/contract/orgs';
 import type { Person } from '@campus/contract/people';
 import type { Comment, CommentStatus, NewComment, OwnComment } from '@campus/contract/square';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
-import * as z from 'zod';
 import type { Member } from '../accounts/sessions';
 import type { Db, Tables } from '../db/schema';
 import { flag } from '../db/values';
 import type { Tx } from '../db/writer';
-import { PAGE_QUERY_LIMIT, readCursor, timeKey, toPage } from '../http/paging';
-import { forbidden, invalid, notFound, Refusal } from '../http/refusal';
+import { mapPage, readPage } from '../http/paging';
+import { forbidden, idInUse, invalid, notFound } from '../http/refusal';
 import { sendServicesNotices } from '../messages/notices';
 import { requirePost, requirePublished } from './visibility';
 
 type StoredComment = Selectable<Tables['comments']>;
 type CommentRow = StoredComment & Omit<Person, 'id'>;
-
-const answersFirstKey = z.tuple([z.literal([0, 1]), ...timeKey.def.items]);
 
 const selectComments = (db: Db): SelectQueryBuilder<Tables, 'comments' | 'users', CommentRow> =>
   db
@@ -47,16 +44,15 @@ export async function readComments(
   const shown: CommentStatus[] = roleAllows(myOrgRole, 'hideComments')
     ? ['visible', 'hidden']
     : ['visible'];
-  const after = readCursor(cursor, answersFirstKey);
-  const key = ['isAnswer', 'comments.createdAt', 'comments.id'] as const;
-  let query = selectComments(db)
+  const comments = selectComments(db)
     .where('postId', '=', postId)
-    .where(eb => eb('comments.status', 'in', shown).or('authorId', '=', member.id))
-    .limit(PAGE_QUERY_LIMIT);
-  for (const column of key) query = query.orderBy(column, 'desc');
-  if (after) query = query.where(eb => eb(eb.refTuple(...key), '<', eb.tuple(...after)));
-  const page = toPage(await query.execute(), row => [row.isAnswer, row.createdAt, row.id]);
-  return { ...page, items: page.items.map(toComment) };
+    .where(eb => eb('comments.status', 'in', shown).or('authorId', '=', member.id));
+  const page = await readPage(comments, cursor, {
+    numbers: ['isAnswer', 'comments.createdAt'],
+    texts: ['comments.id'],
+    order: 'desc',
+  });
+  return mapPage(page, toComment);
 }
 
 export async function readOwnComments(
@@ -64,26 +60,18 @@ export async function readOwnComments(
   member: Member,
   cursor?: string
 ): Promise<Page<OwnComment>> {
-  const after = readCursor(cursor, timeKey);
-  let query = selectComments(db)
+  const comments = selectComments(db)
     .leftJoin('posts', join =>
       join.onRef('posts.id', '=', 'postId').on('posts.status', '=', 'published')
     )
     .select('posts.title as postTitle')
-    .where('comments.authorId', '=', member.id)
-    .orderBy('comments.createdAt', 'desc')
-    .orderBy('comments.id', 'desc')
-    .limit(PAGE_QUERY_LIMIT);
-  if (after) {
-    query = query.where(eb =>
-      eb(eb.refTuple('comments.createdAt', 'comments.id'), '<', eb.tuple(...after))
-    );
-  }
-  const comments = (await query.execute()).map(row => ({
-    ...toComment(row),
-    postTitle: row.postTitle,
-  }));
-  return toPage(comments, ({ createdAt, id }) => [createdAt, id]);
+    .where('comments.authorId', '=', member.id);
+  const page = await readPage(comments, cursor, {
+    numbers: ['comments.createdAt'],
+    texts: ['comments.id'],
+    order: 'desc',
+  });
+  return mapPage(page, row => ({ ...toComment(row), postTitle: row.postTitle }));
 }
 
 export async function addComment(
@@ -99,7 +87,7 @@ export async function addComment(
     .executeTakeFirst();
   if (earlier?.authorId === member.id) return;
   const post = await requirePublished(tx.db, member, postId);
-  if (earlier) throw new Refusal(409, 'That id is already in use.');
+  if (earlier) throw idInUse();
   if (isAnswer && !post.isQuestion) throw invalid('Only a question takes answers.', 'isAnswer');
   await tx.db
     .insertInto('comments')

@@ -7,7 +7,7 @@ import type { Context } from '../context';
 import type { Db, Tables } from '../db/schema';
 import { flag } from '../db/values';
 import type { Tx } from '../db/writer';
-import { forbidden, invalid, Refusal } from '../http/refusal';
+import { forbidden, idInUse, invalid } from '../http/refusal';
 import { eraseMessage } from '../messages/deletion';
 import { selectMessages } from '../messages/message-rows';
 import { sendOrgNotice } from '../messages/notices';
@@ -48,7 +48,7 @@ export async function createPost(tx: Tx, member: Member, request: NewPost): Prom
     .where('id', '=', id)
     .executeTakeFirst();
   if (earlier?.authorId === member.id) return;
-  if (earlier) throw new Refusal(409, 'That id is already in use.');
+  if (earlier) throw idInUse();
   if (orgId && !roleAllows(await orgRoleOf(tx.db, orgId, member.id), 'publish')) {
     throw forbidden("Only an organisation's owners and editors can post in its name.");
   }

@@ -4,7 +4,7 @@ import type { PostSummary } from '@campus/contract/square';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Member } from '../accounts/sessions';
 import type { Db, Tables } from '../db/schema';
-import { PAGE_QUERY_LIMIT, readCursor, timeKey, toPage } from '../http/paging';
+import { readPage } from '../http/paging';
 
 export type PostQuery = SelectQueryBuilder<Tables, 'posts', object>;
 
@@ -58,17 +58,8 @@ export async function pageOfPosts(
   cursor: string | undefined,
   { by, order = 'desc' }: { by: 'createdAt' | 'publishedAt'; order?: 'asc' | 'desc' }
 ): Promise<Page<PostSummary>> {
-  const after = readCursor(cursor, timeKey);
-  const rest = after
-    ? posts.where(eb => eb(eb.refTuple(by, 'id'), order === 'desc' ? '<' : '>', eb.tuple(...after)))
-    : posts;
-  const keys = await rest
-    .select(eb => ['id', eb.ref(by).as('time')])
-    .orderBy(by, order)
-    .orderBy('id', order)
-    .limit(PAGE_QUERY_LIMIT)
-    .execute();
-  const { items, nextCursor } = toPage(keys, ({ time, id }) => [time, id]);
+  const sort = { numbers: [by], texts: ['id'], order };
+  const { items, nextCursor } = await readPage(posts.select('id'), cursor, sort);
   return {
     items: await readSummaries(
       db,
