@@ -44,6 +44,9 @@ const onEditor =
     return { params, body };
   };
 
+const onItem = (body?: object) => async (world: World) =>
+  on((await world.admin.call(responsibility.create, { body: item(world) })).item.id, body);
+
 const forOwner = { by: 'teacher', notBy: 'student' } as const;
 
 export const communityCases: RouteCase[] = [
@@ -141,12 +144,6 @@ export const communityCases: RouteCase[] = [
 
   { route: responsibility.list, by: 'admin' },
   { route: responsibility.create, by: 'admin', prepare: w => ({ body: item(w) }) },
-  {
-    route: responsibility.update,
-    by: 'admin',
-    async prepare(world) {
-      const created = await world.admin.call(responsibility.create, { body: item(world) });
-      return on(created.item.id, { status: 'live' });
-    },
-  },
+  { route: responsibility.get, by: 'admin', prepare: onItem() },
+  { route: responsibility.update, by: 'admin', prepare: onItem({ status: 'live' }) },
 ];
