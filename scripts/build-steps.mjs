@@ -33,6 +33,7 @@ export async function buildServer() {
   await build({
     entryPoints: {
       campus: fromRoot('server/src/cli/main.ts'),
+      'feed-worker': fromRoot('server/src/resources/feed-worker.mjs'),
       'table-worker': fromRoot('server/src/roster/table-worker.mjs'),
     },
     outdir: path.dirname(PROGRAM),

@@ -1,10 +1,10 @@
 // Reads the bytes of an RSS or Atom feed into links.
 import { webAddress } from '@campus/contract/fields';
 import { MAX_RESOURCE_TITLE } from '@campus/contract/resources';
-import { decodeBuffer } from 'encoding-sniffer';
 import { escape } from 'es-toolkit';
-import { parseFeed } from 'feedsmith';
-import { invalid } from '../http/refusal';
+import type { parseFeed } from 'feedsmith';
+import { invalid, Refusal } from '../http/refusal';
+import { runWorker, workerBeside } from '../jobs/worker';
 import { plainText } from '../square/html';
 
 export interface FeedFile {
@@ -26,11 +26,13 @@ type RawEntry = Partial<Record<'title' | 'titleType' | 'summary' | 'link' | 'dat
   bases?: (string | undefined)[];
 };
 
-const MAX_ENTRIES = 500;
+type ParsedFeed = ReturnType<typeof parseFeed<string>>;
+
+const WORKER = workerBeside(import.meta.url, 'feed-worker');
+const TOO_MUCH = 'That feed holds too much to read.';
 const link = webAddress('The link');
 
-function rawEntries(text: string): RawEntry[] | undefined {
-  const { format, feed } = parseFeed(text, { maxItems: MAX_ENTRIES });
+function rawEntries({ format, feed }: ParsedFeed): RawEntry[] | undefined {
   switch (format) {
     case 'rss':
       return feed.items?.map(({ title, description, link, guid, pubDate, dc, xml }) => ({
@@ -89,19 +91,13 @@ function timeOf({ date = '' }: RawEntry): number | undefined {
 }
 
 /** Entries that lead to no web page are left out. */
-export function readFeedFile({ bytes, url: base, charset }: FeedFile): FeedEntry[] {
-  let entries: RawEntry[];
-  try {
-    const text = decodeBuffer(bytes, {
-      transportLayerEncodingLabel: charset,
-      defaultEncoding: 'utf-8',
-    });
-    entries = rawEntries(text) ?? [];
-  } catch {
-    throw invalid('That address does not give an RSS or Atom feed.', 'url');
-  }
+export async function readFeedFile(file: FeedFile): Promise<FeedEntry[]> {
+  const parsed = await runWorker<ParsedFeed>(WORKER, file, TOO_MUCH).catch((error: unknown) => {
+    throw error instanceof Refusal ? invalid(error.message, 'url') : error;
+  });
+  const entries = rawEntries(parsed) ?? [];
   const linked = entries.flatMap(entry => {
-    const url = urlOf(entry, base);
+    const url = urlOf(entry, file.url);
     return url ? { url, title: titleOf(entry) || url, publishedAt: timeOf(entry) } : [];
   });
   if (entries.length && !linked.length) {

@@ -12,13 +12,13 @@ test.each([
   ['UTF-16', '教育厅', iconv.encode(titled('教育厅', 'UTF-16'), 'utf-16')],
   ['GBK that calls itself GB2312', '镕通知', iconv.encode(titled('镕通知', 'gb2312'), 'gbk')],
   ['Windows Latin', 'Café – 5 €', iconv.encode(titled('Café – 5 €', 'ISO-8859-1'), 'win1252')],
-])('reads %s', (_name, title, bytes) => {
-  expect(read(bytes)).toMatchObject([{ title }]);
+])('reads %s', async (_name, title, bytes) => {
+  expect(await read(bytes)).toMatchObject([{ title }]);
 });
 
-test('takes the encoding from the header when the file names none', () => {
+test('takes the encoding from the header when the file names none', async () => {
   const bytes = iconv.encode(titled('通知').replace(/^<\?.*\?>/, ''), 'gbk');
-  expect(read(bytes, 'gbk')).toMatchObject([{ title: '通知' }]);
+  expect(await read(bytes, 'gbk')).toMatchObject([{ title: '通知' }]);
 });
 
 test.each([
@@ -27,8 +27,8 @@ test.each([
   ['Using List&lt;String&gt; &amp; more', 'Using List<String> & more'],
   ['\n  Two\n  lines ', 'Two lines'],
   ['', 'https://edu.example/1'],
-])('reads the title %j as text', (written, title) => {
-  expect(read(titled(written))).toMatchObject([{ title }]);
+])('reads the title %j as text', async (written, title) => {
+  expect(await read(titled(written))).toMatchObject([{ title }]);
 });
 
 test.each([
@@ -37,32 +37,34 @@ test.each([
   ['01/02/2027', undefined],
   ['soon', undefined],
   ['', undefined],
-])('reads the date %j', (date, publishedAt) => {
-  expect(read(rss([item('A', '/1', `<pubDate>${date}</pubDate>`)]))).toMatchObject([
+])('reads the date %j', async (date, publishedAt) => {
+  expect(await read(rss([item('A', '/1', `<pubDate>${date}</pubDate>`)]))).toMatchObject([
     { publishedAt },
   ]);
 });
 
-test('resolves relative links, and drops those that are no web page', () => {
+test('resolves relative links, and drops those that are no web page', async () => {
   const links = ['a.html', '//cdn.example/b', 'javascript:x()', 'data:text/html,x', ''];
-  expect(read(rss(links.map(link => item('A', link)))).map(entry => entry.url)).toEqual([
+  expect((await read(rss(links.map(link => item('A', link))))).map(entry => entry.url)).toEqual([
     'https://edu.example/news/a.html',
     'https://cdn.example/b',
   ]);
 });
 
-test('reads Atom, with its base address', () => {
+test('reads Atom, with its base address', async () => {
   const atom = `<feed xmlns="http://www.w3.org/2005/Atom" xml:base="https://gov.example/2027/">
     <title>News</title><entry><id>1</id><title type="html">&lt;b&gt;Fees</title>
     <link rel="enclosure" href="a.mp3"/><link href="fees"/>
     <updated>2027-01-05T00:00:00Z</updated></entry></feed>`;
-  expect(read(atom)).toEqual([
+  expect(await read(atom)).toEqual([
     { title: 'Fees', url: 'https://gov.example/2027/fees', publishedAt: Date.UTC(2027, 0, 5) },
   ]);
 });
 
-test('says why a file gives nothing', () => {
-  expect(() => read('<!doctype html><html><body>News</body></html>')).toThrow(/RSS or Atom/);
-  expect(() => read(rss([item('A', 'javascript:x()')]))).toThrow(/links to a web page/);
-  expect(read(rss([]))).toEqual([]);
+test('says why a file gives nothing', async () => {
+  await expect(read('<!doctype html><html><body>News</body></html>')).rejects.toThrow(
+    /RSS or Atom/
+  );
+  await expect(read(rss([item('A', 'javascript:x()')]))).rejects.toThrow(/links to a web page/);
+  expect(await read(rss([]))).toEqual([]);
 });
