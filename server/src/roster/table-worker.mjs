@@ -46,11 +46,12 @@ function openSheet(name) {
 }
 
 async function detectEncoding() {
-  const { detect } = await import('jschardet');
-  const detectEncodings = [...encodings, 'utf-8-sig', 'utf-16-le', 'utf-16-be'];
-  const found = detect(bytes, { detectEncodings }).encoding;
+  const { chardet } = await import('jschardet');
+  const includeEncodings = [...encodings, 'ascii', 'utf-8-sig', 'utf-16-le', 'utf-16-be'];
+  // All of it, since the first name beyond ASCII may stand in the last row.
+  const found = chardet.detect(bytes, { includeEncodings, maxBytes: bytes.length }).encoding;
   if (!found) throw new Refused(422, 'This is not a CSV or .xlsx file. Save the roster as one.');
-  return found.toLowerCase().replace(/-sig$/, '');
+  return found.toLowerCase().replace(/^(ascii|utf-8-sig)$/, 'utf-8');
 }
 
 async function readText() {

@@ -174,6 +174,14 @@ test('two sheets of people are refused, so that neither is dropped unnoticed', a
   ]);
 });
 
+test('plain ASCII reads as UTF-8, and so does a long file with one accent at its end', async () => {
+  const rows = Array.from({ length: 10_000 }, (_, n) => `${n},Al Bo,a${n}@u.example\n`);
+  const plain = `id,name,email\n${rows.join('')}`;
+  expect((await read(plain)).encoding).toBe('utf-8');
+  const { people } = await read(`${plain}X1,José Núñez,j@u.example`);
+  expect(people.at(-1).listing.realName).toBe('José Núñez');
+});
+
 test('a chosen encoding overrules the detected one', async () => {
   const file = iconv.encode(CHINESE, 'gbk');
   expect((await readRosterFile(file)).encoding).toBe('gb18030');
