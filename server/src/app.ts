@@ -12,11 +12,9 @@ import type { Context } from './context';
 import { currentRevision } from './db/writer';
 import { features } from './features';
 import { createServe } from './http/api';
-import { asRefusal } from './http/errors';
+import { asRefusal, MAX_JSON_BYTES } from './http/errors';
 import { serveWebApp } from './http/web-app';
 import { attachSockets } from './realtime/sockets';
-
-const MAX_JSON_BYTES = 256 * 1024;
 
 const contentSecurityPolicy = {
   directives: {

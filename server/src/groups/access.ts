@@ -91,11 +91,7 @@ function ordinaryRights(member: Member, role: OpenGroup['myRole'], takeOver: boo
 }
 
 /** A group is open to its members. A class group is also open to the school's admins. */
-export async function findGroup(
-  db: Db,
-  member: Member,
-  id: string
-): Promise<OpenGroup | undefined> {
+async function findGroup(db: Db, member: Member, id: string): Promise<OpenGroup | undefined> {
   const group = await db
     .selectFrom('conversations')
     .select([...GROUP_SUMMARY, 'joinCode'])

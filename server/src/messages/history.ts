@@ -2,7 +2,6 @@
 import type { Page } from '@campus/contract/http';
 import type { Message, OwnMessage } from '@campus/contract/messages';
 import { sql } from 'kysely';
-import { seq } from '@campus/contract/conversations';
 import type { Member } from '../accounts/sessions';
 import type { Db } from '../db/schema';
 import { mapPage, readPage } from '../http/paging';

@@ -153,3 +153,10 @@ test('a send past the rate limit stays queued and says when to try again', async
     },
   ]);
 });
+
+test('a request past the size of a JSON body is told the limit', async ({ campus }) => {
+  const ann = await campus.addMember('Ann');
+  const group = await campus.addGroup('Notes', ann, []);
+
+  await expect(ann.send(group, 'x'.repeat(300_000))).rejects.toThrow(/413.*256 KB/);
+});
