@@ -155,12 +155,16 @@ test('an editor sends a pinned notice; a reader keeps it; a school admin takes i
   await expect(page.getByText('Reaches 2 people')).toBeVisible();
   await button(page, 'Pin').click();
   await button(page, /^Until/).click();
+  await expect(page.getByRole('radio', { name: '7 days' })).toBeChecked();
   await page.getByLabel('Ends').fill('2001-01-01T09:00');
   await button(page, 'Done').click();
   await expect(page.getByText('Choose a time in the future.')).toBeVisible();
   await page.getByRole('radio', { name: '30 days' }).click();
   await button(page, 'Done').click();
-  await type(page, 'Open until midnight');
+  await composer(page).fill('Open until midnight');
+  await page.reload();
+  await expect(button(page, /^Until/)).toBeVisible();
+  await button(page, 'Send notice').click();
   await expect(bubble(page, 'Open until midnight')).toContainText('Pinned until');
   await expectAccessible(page);
   const { pin } = (await storedMessages(mei, id))[0]!;

@@ -1,5 +1,5 @@
 import { DEFAULT_PIN_MS } from '@campus/contract/messages';
-import { DAY } from '@campus/contract/time';
+import { DAY, HOUR } from '@campus/contract/time';
 import { useState, type ReactNode } from 'react';
 import Button from '@/components/ui/Button';
 import ChoiceField from '@/components/ui/ChoiceField';
@@ -48,7 +48,7 @@ export default function PinSheet({ until: given, action, onChoose, onClose }: Pr
       <ChoiceField
         label="Keep it at the top of Messages for"
         options={LENGTHS}
-        value={until && until - openedAt}
+        value={until && Math.round((until - openedAt) / HOUR) * HOUR}
         onChange={length => change(openedAt + (length ?? DEFAULT_PIN_MS))}
       />
       <DateTimeField label="Ends" value={until} error={error} onChange={change} />

@@ -87,6 +87,8 @@ export interface Draft {
   tracked: boolean;
   /** An image from `pickImages` that waits in the composer. */
   imageUri?: string;
+  /** When the notice being written is to stop being pinned. */
+  pinUntil?: number;
 }
 
 /** One bubble or card. It keeps its `id` from the outbox to the server. */

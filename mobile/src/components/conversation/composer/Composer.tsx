@@ -1,5 +1,5 @@
 import { MAX_BODY_LENGTH } from '@campus/contract/messages';
-import { memo, useRef, useState, type ReactNode } from 'react';
+import { memo, useRef, type ReactNode } from 'react';
 import { ActivityIndicator, Platform, StyleSheet, View, type TextInput } from 'react-native';
 import Chip from '@/components/ui/Chip';
 import IconButton from '@/components/ui/IconButton';
@@ -24,7 +24,6 @@ const figure = (count: number): string => count.toLocaleString('en');
 function Composer({ conversationId, notice, canTrack, onSent }: Props): ReactNode {
   const { draft, change, picking, pickImage, removeImage, ...composing } =
     useComposition(conversationId);
-  const [pinUntil, setPinUntil] = useState<number>();
   const input = useRef<TextInput>(null);
 
   // The field has no maximum of its own, which would cut pasted text short without a word.
@@ -39,10 +38,7 @@ function Composer({ conversationId, notice, canTrack, onSent }: Props): ReactNod
   async function send(): Promise<void> {
     if (!ready) return;
     if (Platform.OS === 'web') input.current?.focus();
-    const pin = pinUntil === undefined ? undefined : { until: pinUntil };
-    if (!(await composing.send({ tracked: canTrack && draft.tracked, pin }))) return;
-    setPinUntil(undefined);
-    onSent();
+    if (await composing.send(canTrack && draft.tracked)) onSent();
   }
 
   return (
@@ -59,8 +55,8 @@ function Composer({ conversationId, notice, canTrack, onSent }: Props): ReactNod
         {notice && (
           <NoticeOptions
             conversationId={conversationId}
-            pinUntil={pinUntil}
-            onPinChange={setPinUntil}
+            pinUntil={draft.pinUntil}
+            onPinChange={pinUntil => change({ pinUntil })}
           />
         )}
       </View>

@@ -2,8 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 import { useDraft } from '@/hooks/useDraft';
 import { messageOf } from '@/lib/api-error';
 import { discardImage, pickImages } from '@/services/image.service';
-import type { Composition, Draft } from '@/services/messaging/types';
-import { messaging } from '@/store/messaging.store';
+import type { Draft } from '@/services/messaging/types';
+import { messaging, serverNow } from '@/store/messaging.store';
 
 interface Composing {
   draft: Draft;
@@ -14,7 +14,7 @@ interface Composing {
   pickImage: () => Promise<void>;
   removeImage: () => void;
   /** Resolves with whether the message is now in the outbox. If not, the draft is as it was. */
-  send: (options: Pick<Composition, 'tracked' | 'pin'>) => Promise<boolean>;
+  send: (tracked: boolean) => Promise<boolean>;
 }
 
 export function useComposition(conversationId: string): Composing {
@@ -51,15 +51,20 @@ export function useComposition(conversationId: string): Composing {
     setPicking(false);
   }
 
-  const send: Composing['send'] = async options => {
+  const send: Composing['send'] = async tracked => {
     if (sending.current) return false;
-    const { text, imageUri } = latest.current;
+    const { text, imageUri, pinUntil } = latest.current;
+    const pin = pinUntil === undefined ? undefined : { until: pinUntil };
+    if (pin && pin.until <= serverNow()) {
+      setError('The pin would already have ended. Choose a later date, or turn Pin off.');
+      return false;
+    }
     sending.current = true;
     try {
-      await messaging().send(conversationId, { text, imageUri, ...options });
+      await messaging().send(conversationId, { text, imageUri, tracked, pin });
       const typed = latest.current.text;
       const rest = typed.startsWith(text) ? typed.slice(text.length) : typed;
-      change({ text: rest, tracked: false, imageUri: undefined });
+      change({ text: rest, tracked: false, imageUri: undefined, pinUntil: undefined });
       return true;
     } catch (failure) {
       setError(messageOf(failure));

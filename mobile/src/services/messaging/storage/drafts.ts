@@ -7,6 +7,7 @@ const storedDraft = z.object({
   text: z.string(),
   tracked: z.boolean(),
   imageUri: z.string().optional(),
+  pinUntil: z.number().optional(),
 });
 
 export class Drafts {
