@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Text from '@/components/ui/Text';
 import type { TimelineEntry } from '@/services/messaging/types';
 import { summaryOf } from '@/services/messaging/views/text';
@@ -33,36 +33,46 @@ export default function Bubble({ entry, host }: Props): ReactNode {
     );
   }
 
+  const hasImage = !!imageOf(entry);
+  if (message.body === '') {
+    return (
+      <MessageSurface
+        entry={entry}
+        onMenu={openMenu}
+        style={[shape, mine && styles.mine, styles.photo]}
+      >
+        <MessageImage entry={entry} host={host} />
+        <Stamp entry={entry} color={colors.onBrand} style={styles.photoStamp} />
+      </MessageSurface>
+    );
+  }
+
   // The stamp lies over unseen digits that end the text, so it shares the last line if it fits.
-  const inline = message.body !== '' && !RIGHT_TO_LEFT.test(message.body);
+  const inline = !RIGHT_TO_LEFT.test(message.body);
   return (
     <MessageSurface
       entry={entry}
       onMenu={openMenu}
-      style={[shape, mine && styles.mine, !!imageOf(entry) && styles.withImage]}
+      style={[shape, mine && styles.mine, hasImage && styles.withImage]}
     >
-      <MessageImage entry={entry} host={host} style={styles.image} />
-      <View>
-        {message.body !== '' && (
-          <Text variant="message" color={mine ? colors.onBrand : colors.ink}>
-            <LinkedText
-              text={message.body}
-              linkColor={mine ? colors.onBrand : colors.brand}
-              onLongPress={openMenu}
-            />
-            {inline && (
-              <Text aria-hidden variant="tab" style={styles.room}>
-                {` ${'0'.repeat(stampWidth(entry) + 1)}`}
-              </Text>
-            )}
+      {hasImage && <MessageImage entry={entry} host={host} style={styles.image} />}
+      <Text variant="message" color={mine ? colors.onBrand : colors.ink}>
+        <LinkedText
+          text={message.body}
+          linkColor={mine ? colors.onBrand : colors.brand}
+          onLongPress={openMenu}
+        />
+        {inline && (
+          <Text aria-hidden variant="tab" style={styles.room}>
+            {` ${'0'.repeat(stampWidth(entry) + 1)}`}
           </Text>
         )}
-        <Stamp
-          entry={entry}
-          color={mine ? colors.teal[50] : colors.muted}
-          style={inline ? styles.inlineStamp : styles.stamp}
-        />
-      </View>
+      </Text>
+      <Stamp
+        entry={entry}
+        color={mine ? colors.teal[50] : colors.muted}
+        style={inline ? styles.inlineStamp : styles.stamp}
+      />
     </MessageSurface>
   );
 }
@@ -84,5 +94,16 @@ const styles = StyleSheet.create({
   deleted: { fontStyle: 'italic' },
   room: { color: colors.clear, opacity: 0, userSelect: 'none', lineHeight: undefined },
   stamp: { alignSelf: 'flex-end' },
-  inlineStamp: { position: 'absolute', right: 0, bottom: space.xxs },
+  inlineStamp: { position: 'absolute', right: space.md, bottom: space.md },
+  photo: { width: PHOTO_BUBBLE_WIDTH, paddingHorizontal: space.xs, paddingVertical: space.xs },
+  photoStamp: {
+    position: 'absolute',
+    right: space.md,
+    bottom: space.md,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xxs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.body,
+    pointerEvents: 'none',
+  },
 });

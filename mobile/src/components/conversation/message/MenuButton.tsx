@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Icon from '@/components/ui/Icon';
-import Touchable from '@/components/ui/Touchable';
 import type { TimelineEntry } from '@/services/messaging/types';
 import { colors, radius, sizes, space } from '@/theme';
 
@@ -14,27 +13,28 @@ interface Props {
 
 /** A browser's way to a message's menu. It shows only under the pointer or the keyboard's focus. */
 export default function MenuButton({ entry, offered, onPress }: Props): ReactNode {
-  const [hovered, setHovered] = useState(false);
   const [focused, setFocused] = useState(false);
-  const shown = offered || hovered || focused;
+  const shown = offered || focused;
   const beside = entry.mine ? styles.before : styles.after;
+  // Every message has one, so it is the browser's own button, without the cost of a Touchable.
+  const browserProps: object = {
+    onClick: onPress,
+    onFocus: () => setFocused(true),
+    onBlur: () => setFocused(false),
+  };
   return (
-    <Touchable
+    <View
+      role="button"
       aria-label="Message options"
-
-      onPress={onPress}
-      onHoverIn={() => setHovered(true)}
-      onHoverOut={() => setHovered(false)}
-      onFocus={() => setFocused(true)}
-      onBlur={() => setFocused(false)}
       style={[
         styles.button,
         entry.message.kind === 'app' ? styles.inside : beside,
         shown && styles.shown,
       ]}
+      {...browserProps}
     >
       {shown && <Icon name="ellipsis-horizontal" color={colors.body} />}
-    </Touchable>
+    </View>
   );
 }
 
@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
+    cursor: 'pointer',
   },
   before: { left: -sizes.touch },
   after: { right: -sizes.touch },

@@ -36,8 +36,10 @@ function labelOf(entry: TimelineEntry): string {
 export default function MessageSurface({ entry, onMenu, style, children }: Props): ReactNode {
   // Noted beforehand, because on a Mac the right click itself selects the word under it.
   const hadSelection = useRef(false);
-  function onPointerDown(): void {
-    hadSelection.current = getSelection()?.isCollapsed === false;
+  function onPointerDown({ currentTarget }: SyntheticEvent): void {
+    const selection = getSelection();
+    hadSelection.current =
+      selection?.isCollapsed === false && selection.containsNode(currentTarget, true);
   }
 
   function onContextMenu(event: SyntheticEvent): void {
@@ -48,7 +50,7 @@ export default function MessageSurface({ entry, onMenu, style, children }: Props
   }
 
   const hasMenu = !isDeleted(entry);
-  const menuProps =
+  const menuProps: object =
     Platform.OS === 'web'
       ? { onPointerDown, onContextMenu }
       : { accessibilityActions: MENU_ACTIONS, onAccessibilityAction: onMenu };

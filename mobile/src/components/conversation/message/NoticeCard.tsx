@@ -43,13 +43,15 @@ export default function NoticeCard({ entry, host }: Props): ReactNode {
                 <Text variant="label" weight="semibold">
                   {message.senderName}
                 </Text>
-                {note && (
-                  <Text variant="meta" color={tones.amber.text}>
-                    {note}
-                  </Text>
-                )}
+                <View style={styles.facts}>
+                  <Stamp entry={entry} color={colors.muted} />
+                  {note && (
+                    <Text variant="meta" color={tones.amber.text}>
+                      {note}
+                    </Text>
+                  )}
+                </View>
               </View>
-              <Stamp entry={entry} color={colors.muted} />
             </View>
             {message.body !== '' && (
               <Text variant="message">
@@ -69,6 +71,8 @@ const styles = StyleSheet.create({
   card: { borderRadius: radius.card, backgroundColor: colors.card, ...shadows.card },
   content: { padding: space.lg, gap: space.md, borderRadius: radius.card },
   head: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  titles: { flex: 1 },
+  // The corner is kept for the menu's button.
+  titles: { flex: 1, paddingRight: space.xxl },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   deleted: { fontStyle: 'italic' },
 });
