@@ -1,3 +1,5 @@
+import { messageRoutes } from '@campus/contract/messages';
+import { flood } from '../server/src/testing/flood';
 import { expectUsable, scaleText } from './support/access';
 import {
   addCourse,
@@ -7,6 +9,7 @@ import {
   linger,
   openConversation,
   sendMany,
+  type,
 } from './support/conversation';
 import { expect, test } from './support/fixtures';
 
@@ -73,4 +76,36 @@ test('the keyboard alone sends, walks the messages in order, and uses their menu
   await expect(page.getByRole('dialog')).toContainText('line 20');
   await page.keyboard.press('Escape');
   await expect(focusedMessage).toHaveAccessibleName(/line 20,/);
+});
+
+test('a screen reader hears what others send, until it is deleted', async ({ campus, openAs }) => {
+  const { mei, omar, id } = await addCourse(campus);
+  await omar.send(id, 'Already here');
+  const page = await openAs(mei);
+  await openConversation(page, id);
+  const speech = page.getByRole('log');
+  await type(page, 'My own');
+  await linger(page);
+  await expect(speech).toHaveText('');
+
+  const sent = await omar.send(id, 'Lunch?');
+  await expect(speech).toHaveText('Omar Aziz: Lunch?');
+  await omar.call(messageRoutes.remove, { params: { id: sent.id } });
+  await expect(speech).toHaveText('');
+
+  await flood(campus, omar, id, 30);
+  await expect(speech).toHaveText('30 messages arrived. Latest from Omar Aziz: chat 30');
+});
+
+test('text selected in one message leaves the menu of another to a right click', async ({
+  campus,
+  openAs,
+}) => {
+  const { mei, omar, id } = await addCourse(campus);
+  await sendMany(omar, id, 'line', 2);
+  const page = await openAs(mei);
+  await openConversation(page, id);
+  await page.getByText('line 1', { exact: true }).selectText();
+  await bubble(page, 'line 2').click({ button: 'right' });
+  await expect(button(page, 'Copy text')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { INITIAL_TIMELINE } from '@/services/messaging/initial-state';
 import type { Timeline, TimelineControls, TimelineState } from '@/services/messaging/types';
 import { useMessagingStore } from '@/store/messaging.store';
@@ -14,7 +14,8 @@ export function useTimeline(
   const focused = useRef(false);
   const [state, setState] = useState(INITIAL_TIMELINE);
 
-  useEffect(() => {
+  // Before paint, so that the screen's first frame already holds the cached messages.
+  useLayoutEffect(() => {
     if (!session) return;
     const opened = session.openTimeline(conversationId, seq);
     const show = (): void => setState(opened.getState());

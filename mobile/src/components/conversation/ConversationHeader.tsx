@@ -1,32 +1,34 @@
-import type { Conversation } from '@campus/contract/conversations';
-import { useRouter } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { describeGroup } from '@/components/groups/group-labels';
-import MuteSheet from '@/components/inbox/MuteSheet';
-import ActionSheet from '@/components/ui/ActionSheet';
 import Header from '@/components/ui/Header';
 import IconButton from '@/components/ui/IconButton';
 import type { Thread } from '@/services/messaging/types';
-import { messaging } from '@/store/messaging.store';
+import ConversationMenu, { type MenuSheet } from './ConversationMenu';
 
-function describe({ kind, groupType, memberCount }: Conversation): string[] {
-  if (kind === 'direct') return [];
-  if (kind === 'channel') return ['Notices'];
-  return [describeGroup(groupType ?? 'custom', memberCount)];
+export function subtitleOf({ conversation, row }: Thread): string {
+  const { kind, groupType, memberCount } = conversation;
+  return [
+    kind === 'channel' && 'Notices',
+    kind === 'group' && describeGroup(groupType ?? 'custom', memberCount),
+    row.muted && 'Muted',
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
-export default function ConversationHeader({ thread }: { thread: Thread }): ReactNode {
-  const { conversation, row } = thread;
-  const { id, kind, title, org } = conversation;
-  const router = useRouter();
-  const [sheet, setSheet] = useState<'menu' | 'mute'>();
-  const close = (): void => setSheet(undefined);
+interface Props {
+  id: string;
+  title: string;
+  subtitle: string;
+}
 
+function ConversationHeader({ id, title, subtitle }: Props): ReactNode {
+  const [sheet, setSheet] = useState<MenuSheet>();
   return (
     <>
       <Header
         title={title}
-        subtitle={[...describe(conversation), ...(row.muted ? ['Muted'] : [])].join(' · ')}
+        subtitle={subtitle}
         actions={
           <IconButton
             icon="ellipsis-horizontal"
@@ -35,41 +37,9 @@ export default function ConversationHeader({ thread }: { thread: Thread }): Reac
           />
         }
       />
-      {sheet === 'menu' && (
-        <ActionSheet
-          visible
-          title={title}
-          onClose={close}
-          actions={[
-            kind === 'group' && {
-              label: 'Group info',
-              icon: 'people',
-              onPress: () => router.push(`/group/${id}`),
-            },
-            org && {
-              label: 'Account page',
-              icon: 'business',
-              onPress: () => router.push(`/org/${org.id}`),
-            },
-            (kind === 'group' || org !== null) && {
-              label: org ? 'Pinned notices' : 'Tracked and pinned',
-              icon: 'albums',
-              onPress: () => router.push(`/conversation/${id}/tracked`),
-            },
-            {
-              label: row.muted ? 'Unmute' : 'Mute',
-              icon: row.muted ? 'notifications' : 'notifications-off',
-              onPress: () => (row.muted ? messaging().unmute(id) : setSheet('mute')),
-            },
-            {
-              label: row.pinned ? 'Unpin conversation' : 'Pin conversation',
-              icon: 'tack',
-              onPress: () => messaging().pinConversation(id, !row.pinned),
-            },
-          ]}
-        />
-      )}
-      {sheet === 'mute' && <MuteSheet visible conversation={row} onClose={close} />}
+      {sheet && <ConversationMenu id={id} sheet={sheet} onSheet={setSheet} />}
     </>
   );
 }
+
+export default memo(ConversationHeader);

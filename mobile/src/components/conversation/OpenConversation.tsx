@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import ConnectionBanner from '@/components/inbox/ConnectionBanner';
 import ImageViewer from '@/components/ui/ImageViewer';
@@ -5,10 +6,11 @@ import Screen from '@/components/ui/Screen';
 import { useTimeline } from '@/hooks/useTimeline';
 import type { Thread, TimelineEntry } from '@/services/messaging/types';
 import Composer from './composer/Composer';
-import ConversationHeader from './ConversationHeader';
+import ConversationHeader, { subtitleOf } from './ConversationHeader';
 import { imageOf, type MessageHost } from './message/message-host';
 import MessageMenu from './message/MessageMenu';
 import PinBar from './PinBar';
+import ArrivalAnnouncer from './timeline/ArrivalAnnouncer';
 import TimelineView from './timeline/TimelineView';
 
 interface Props {
@@ -18,9 +20,10 @@ interface Props {
 
 export default function OpenConversation({ thread, openAt }: Props): ReactNode {
   const { conversation, row, newestPin, canSend, canTrack } = thread;
-  const { id, kind } = conversation;
+  const { id, kind, title, lastSeq } = conversation;
   const timeline = useTimeline(id, openAt);
   const { entries, jumpTo, jumpToLatest } = timeline;
+  const focused = useIsFocused();
   const [away, setAway] = useState(false);
   // Held by id, so that the menu and the viewer close when their message is deleted.
   const [menuFor, setMenuFor] = useState<string>();
@@ -39,7 +42,7 @@ export default function OpenConversation({ thread, openAt }: Props): ReactNode {
     <Screen
       bareFooter
       offlineBanner={false}
-      header={<ConversationHeader thread={thread} />}
+      header={<ConversationHeader id={id} title={title} subtitle={subtitleOf(thread)} />}
       footer={
         canSend && (
           <Composer
@@ -61,12 +64,13 @@ export default function OpenConversation({ thread, openAt }: Props): ReactNode {
         unread={away ? row.counts : undefined}
         onAwayChange={setAway}
       />
+      {focused && <ArrivalAnnouncer entries={entries} lastSeq={lastSeq} />}
       <MessageMenu
         entry={entryOf(menuFor)}
         onViewImage={setViewing}
         onClose={() => setMenuFor(undefined)}
       />
-      <ImageViewer url={viewed && imageOf(viewed)} onClose={() => setViewing(undefined)} />
+      {viewed && <ImageViewer url={imageOf(viewed)} onClose={() => setViewing(undefined)} />}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import type { Message } from '@campus/contract/messages';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Icon from '@/components/ui/Icon';
 import Text from '@/components/ui/Text';
@@ -12,7 +12,7 @@ interface Props {
   onJump: (seq: number) => unknown;
 }
 
-export default function PinBar({ message, onJump }: Props): ReactNode {
+function PinBar({ message, onJump }: Props): ReactNode {
   const text = summaryOf(message);
   return (
     <Touchable
@@ -28,6 +28,8 @@ export default function PinBar({ message, onJump }: Props): ReactNode {
     </Touchable>
   );
 }
+
+export default memo(PinBar);
 
 const styles = StyleSheet.create({
   bar: {

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import Text from '@/components/ui/Text';
 import { plural } from '@/lib/plural';
 import { dayLabel } from '@/lib/time';
@@ -13,7 +14,7 @@ interface Props {
 }
 
 /** A row that introduces the messages under it: their day, their sender, or that they are new. */
-export default function Heading({ row, notices }: Props): ReactNode {
+function Heading({ row, notices }: Props): ReactNode {
   if (row.type === 'sender') {
     // Each message names its sender to a screen reader.
     return (
@@ -41,6 +42,8 @@ export default function Heading({ row, notices }: Props): ReactNode {
     </View>
   );
 }
+
+export default memo(Heading, (a, b) => a.notices === b.notices && shallow(a.row, b.row));
 
 const styles = StyleSheet.create({
   sender: {

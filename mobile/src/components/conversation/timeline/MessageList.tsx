@@ -1,9 +1,10 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { Platform, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import type { TimelineControls, TimelineState } from '@/services/messaging/types';
 import type { MessageHost } from '../message/message-host';
 import MessageItem from '../message/MessageItem';
+import Cell from './Cell';
 import Heading from './Heading';
 import PageEdge from './PageEdge';
 import { restoreReadingOrder } from './reading-order';
@@ -46,9 +47,8 @@ export default function MessageList({
   const { hasOlder, hasNewer, older, newer, loadOlder, loadNewer, reportVisible } = timeline;
   const list = useRef<List>(null);
   const [firstRow] = useState(topRow);
-  // Its first frame holds only the rows from `firstRow` down, and they may not be in place yet.
-  const [laidOut, setLaidOut] = useState(false);
-  // Rows beyond the screen wait until the screen itself has been drawn.
+  // Its first pass draws only the rows from `firstRow` down. Any change of the distance makes it
+  // fill the rest of the screen before paint; rows beyond the screen wait for the first look.
   const [drawDistance, setDrawDistance] = useState(0);
   const startAtEnd = firstRow === rows.length - 1 && timeline.anchor.kind === 'latest';
   const follower = useFollowLatest(list, { startAtEnd, hasNewer, watched });
@@ -69,10 +69,34 @@ export default function MessageList({
     return () => reportVisible([]);
   }, [watched, lookSoon, reportVisible]);
 
-  function onResize(): void {
-    follower.keepUp();
-    lookSoon();
-  }
+  // The list measures every row again when any of its props changes, so they are kept the same.
+  const listeners = useMemo(() => {
+    function onResize(): void {
+      follower.keepUp();
+      lookSoon();
+    }
+    return {
+      onScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
+        follower.onScroll(event);
+        lookSoon();
+      },
+      onCommitLayoutEffect(): void {
+        setDrawDistance(distance => distance || 1);
+        onResize();
+      },
+      onContentSizeChange: onResize,
+      onLayout: onResize,
+      onFocus: () => restoreReadingOrder(list.current),
+    };
+  }, [follower, lookSoon]);
+  const header = useMemo(
+    () => <PageEdge side="earlier" state={older} onRetry={loadOlder} />,
+    [older, loadOlder]
+  );
+  const footer = useMemo(
+    () => (hasNewer ? <PageEdge side="later" state={newer} onRetry={loadNewer} /> : null),
+    [hasNewer, newer, loadNewer]
+  );
 
   const renderRow = useCallback(
     ({ item }: ListRenderItemInfo<TimelineRow>) =>
@@ -94,8 +118,6 @@ export default function MessageList({
     <FlashList
       ref={list}
       testID="timeline"
-      style={laidOut ? undefined : styles.unready}
-      onLoad={() => setLaidOut(true)}
       data={rows}
       keyExtractor={keyOf}
       getItemType={typeOf}
@@ -104,26 +126,14 @@ export default function MessageList({
       overrideProps={FIRST_SCREEN}
       initialScrollIndex={firstRow}
       maintainVisibleContentPosition={FROM_BOTTOM}
-      ListHeaderComponent={<PageEdge side="earlier" state={older} onRetry={loadOlder} />}
-      ListFooterComponent={
-        hasNewer ? <PageEdge side="later" state={newer} onRetry={loadNewer} /> : null
-      }
-      onScroll={event => {
-        follower.onScroll(event);
-        lookSoon();
-      }}
+      CellRendererComponent={Cell}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
       scrollEventThrottle={16}
-      onCommitLayoutEffect={onResize}
-      onContentSizeChange={onResize}
-      onLayout={onResize}
-      onFocus={() => restoreReadingOrder(list.current)}
+      {...listeners}
       keyboardShouldPersistTaps="handled"
       // In a browser, any scroll would take the focus from the composer, even to show what was sent.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  unready: { opacity: 0 },
-});

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type RefObject } from 'react';
+import { useEffect, useInsertionEffect, useMemo, useRef, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { space } from '@/theme';
 import type { List, Viewport } from './viewport';
@@ -33,35 +33,44 @@ export function useFollowLatest(
     leftAt.current = watched ? undefined : list.current?.props.data?.at(-1)?.key;
   }, [watched, list]);
 
-  function keepUp(): void {
-    const { current } = list;
-    if (hasNewer) following.current = false;
-    if (!current || !following.current) return;
-    const index = leftAt.current
-      ? current.props.data?.findIndex(it => it.key === leftAt.current)
-      : -1;
-    const offset = current.getLayout(index ?? -1)?.y ?? Infinity;
-    if (offset + current.getWindowSize().height < current.getChildContainerDimensions().height) {
-      following.current = false;
-      current.scrollToOffset({ offset, animated: false, skipFirstItemOffset: false });
-    } else {
-      current.getNativeScrollRef()?.scrollToEnd({ animated: false });
-    }
-  }
+  // Set before the list's own layout effects, which call `keepUp`.
+  const cutShort = useRef(hasNewer);
+  useInsertionEffect(() => {
+    cutShort.current = hasNewer;
+  }, [hasNewer]);
 
-  return {
-    keepUp,
-    onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-      const now = { offset: contentOffset.y, end: contentSize.height - layoutMeasurement.height };
-      // Rows that are dropped or shrink also move the offset up, but by no more than the end moves.
-      const rise = last.current.offset - now.offset - Math.max(0, last.current.end - now.end);
-      last.current = now;
-      if (rise > 1 && now.end - now.offset > 1) following.current = false;
-      else if (now.end - now.offset <= NEAR_END && !hasNewer && rise < 0) following.current = true;
-    },
-    check({ below }) {
-      if (below <= NEAR_END && !hasNewer) following.current = true;
-      return following.current;
-    },
-  };
+  return useMemo(() => {
+    function keepUp(): void {
+      const { current } = list;
+      if (cutShort.current) following.current = false;
+      if (!current || !following.current) return;
+      const index = leftAt.current
+        ? current.props.data?.findIndex(it => it.key === leftAt.current)
+        : -1;
+      const offset = current.getLayout(index ?? -1)?.y ?? Infinity;
+      if (offset + current.getWindowSize().height < current.getChildContainerDimensions().height) {
+        following.current = false;
+        current.scrollToOffset({ offset, animated: false, skipFirstItemOffset: false });
+      } else {
+        current.getNativeScrollRef()?.scrollToEnd({ animated: false });
+      }
+    }
+
+    return {
+      keepUp,
+      onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+        const now = { offset: contentOffset.y, end: contentSize.height - layoutMeasurement.height };
+        // Rows that are dropped or shrink also move the offset up, but by no more than the end moves.
+        const rise = last.current.offset - now.offset - Math.max(0, last.current.end - now.end);
+        last.current = now;
+        if (rise > 1 && now.end - now.offset > 1) following.current = false;
+        else if (now.end - now.offset <= NEAR_END && !cutShort.current && rise < 0)
+          following.current = true;
+      },
+      check({ below }) {
+        if (below <= NEAR_END && !cutShort.current) following.current = true;
+        return following.current;
+      },
+    };
+  }, [list]);
 }
