@@ -18,6 +18,7 @@ import { sendMessage } from '../messages/send';
 import type { MemberSocket } from './hub';
 
 const MAX_UNANSWERED = 2000;
+const MAX_UNANSWERED_CHARACTERS = 32_000_000;
 const READS: RateLimit = { what: 'read marks', max: 6000, perMinutes: 1 };
 
 type Handler = (ctx: Context, socket: MemberSocket, payload: unknown) => Promise<Committed>;
@@ -84,6 +85,10 @@ export function answerEvents(ctx: Context): EventAnswerer {
     listen(socket) {
       let previous = Promise.resolve();
       let unanswered = 0;
+      let characters = 0;
+      socket.conn.on('data', (frame: string) => {
+        if ((characters += frame.length) > MAX_UNANSWERED_CHARACTERS) socket.conn.close();
+      });
       socket.onAny((name: string, ...args: unknown[]) => {
         if (++unanswered > MAX_UNANSWERED) return void socket.conn.close();
         const callback = args.find(argument => typeof argument === 'function');
@@ -93,7 +98,7 @@ export function answerEvents(ctx: Context): EventAnswerer {
             const outcome = await answer(socket, name, args[0]);
             callback?.(outcome);
           }
-          unanswered -= 1;
+          if (--unanswered === 0) characters = 0;
           underWay.delete(turn);
         });
         underWay.add(turn);

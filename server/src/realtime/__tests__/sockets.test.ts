@@ -102,3 +102,18 @@ test('the journal is pruned, and a reader that needed the pruned part is told so
 
   expect(await readJournal(campus.ctx.db, revision - 1, revision)).toEqual([{ type: 'missed' }]);
 });
+
+test('a socket that piles up large events behind a waiting one is closed', async ({ campus }) => {
+  const ann = await campus.addMember('Ann');
+  const conversationId = await campus.addGroup('Notes', ann, []);
+  const live = await ann.connect();
+  let release;
+  const stalled = campus.ctx.write(() => new Promise(resolve => (release = resolve)));
+
+  live.socket.emit('conversation:read', { conversationId, seq: 0 });
+  for (let n = 0; n < 40; n++) live.socket.emit('message:send', { body: 'x'.repeat(900_000) });
+
+  await expect.poll(() => live.socket.connected).toBe(false);
+  release();
+  await stalled;
+});
