@@ -9,6 +9,7 @@ import { askToSignOut } from '@/store/profile.store';
 import { refreshAccount, useSession } from '@/store/session.store';
 import { useWrites } from '@/store/writes.store';
 import ProfileCard from './ProfileCard';
+import RunAccountsSection from './RunAccountsSection';
 
 export default function MeScreen(): ReactNode {
   const router = useRouter();
@@ -21,7 +22,8 @@ export default function MeScreen(): ReactNode {
   return (
     <Screen tab scroll header={<Header large title="Me" />}>
       <ProfileCard profile={account.profile} email={account.email} />
-      {account.profile.isAdmin && (
+      {/* An admin owns every imported account, and has the whole list under Organisations. */}
+      {account.profile.isAdmin ? (
         <Section>
           <Row
             icon="shield-checkmark"
@@ -30,6 +32,8 @@ export default function MeScreen(): ReactNode {
             onPress={open('/admin')}
           />
         </Section>
+      ) : (
+        <RunAccountsSection />
       )}
       <Section title="What I've written">
         <Row icon="newspaper" title="My posts" onPress={open('/my/posts')} />

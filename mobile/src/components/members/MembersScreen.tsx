@@ -39,7 +39,12 @@ export default function MembersScreen(): ReactNode {
           title="Members"
           parent="/admin"
           actions={
-            <IconButton icon="person-add" label="Add a person" onPress={() => setEditing({})} />
+            <IconButton
+              variant="primary"
+              icon="add"
+              label="Add a person"
+              onPress={() => setEditing({})}
+            />
           }
         >
           <View style={styles.search}>

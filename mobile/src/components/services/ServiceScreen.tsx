@@ -16,7 +16,7 @@ import { openWebLink } from '@/components/ui/web-links';
 import { useQuery } from '@/hooks/useQuery';
 import { toastError } from '@/store/feedback.store';
 import { rateService } from '@/store/services.store';
-import { dueLabel, topicLabel } from './service-labels';
+import { dueLabel, serviceLook, topicLabel } from './service-labels';
 
 const VERDICTS = [
   { useful: true, label: 'Useful', icon: 'thumbs-up' },
@@ -41,7 +41,7 @@ export default function ServiceScreen(): ReactNode {
         {({ service }) => (
           <>
             <Card>
-              <IconDisc square icon="grid" />
+              <IconDisc square {...serviceLook(service)} />
               <Text role="heading" variant="title">
                 {service.name}
               </Text>

@@ -32,7 +32,9 @@ export default function TargetTagsField({ chosen, dueAt, error, onChange }: Prop
         {({ cohorts }) => {
           const tags = peopleByTag(cohorts, chosen);
           const { matching, notified } = audienceOf(cohorts, { targetTags: chosen, dueAt });
-          const reach = `${plural(matching, 'person matches', 'people match')}, and ${plural(notified, 'qualifies', 'qualify')} for the notice now.`;
+          const reach = !chosen.length
+            ? 'Choose tags to see how many people it reaches.'
+            : `${plural(matching, 'person matches', 'people match')}, and ${plural(notified, 'qualifies', 'qualify')} for the notice now.`;
           return (
             <Card>
               {TAG_KINDS.map(kind => (
