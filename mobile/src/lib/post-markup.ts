@@ -8,7 +8,7 @@ export interface Selection {
 
 const LIST_MARK = /^- /;
 const INLINE =
-  /\[([^\]]+)\]\((https?:\/\/(?:[^\s()]|\([^\s()]*\))+)\)|(https?:\/\/[^\s<>*]*[\w/=#])|\*\*(.+?)\*\*|(?<!\w)_(\S(?:.*?\S)?)_(?!\w)|[&<>"]/g;
+  /\[([^\]]+)\]\((https?:\/\/(?:[^\s()]|\([^\s()]*\))+)\)|(https?:\/\/[^\s<>*，。；！？、（）]*[\w/=#])|\*\*(.+?)\*\*|(?<!\w)_(\S(?:.*?\S)?)_(?!\w)|[&<>"]/g;
 
 const escaped = (text: string): string =>
   text.replace(/[&<>"]/g, sign => `&#${sign.charCodeAt(0)};`);
@@ -62,13 +62,15 @@ export function applyFormat(
     };
   }
   const [open, sample, close] = MARKS[format];
-  // A double tap often selects the space after a word too.
-  const chosen = text.slice(start, end).trimEnd();
-  const before = text.slice(0, start) + open;
-  const inner = chosen || sample;
+  // Marks hug the words: a selection often takes in a space, or a list's own mark.
+  const lead = /^\s*(- )?/.exec(text.slice(start, end))?.[0].length ?? 0;
+  const chosen = text.slice(start + lead, end).trimEnd();
+  const before = text.slice(0, start + lead) + open;
+  // A mark ends with its line.
+  const inner = chosen.replace(/\s*\n\s*(- )?/g, `${close}$&${open}`) || sample;
   const addressEnd = before.length + inner.length + close.length - 1;
   return {
-    text: before + inner + close + text.slice(start + chosen.length),
+    text: before + inner + close + text.slice(start + lead + chosen.length),
     selection:
       format === 'link' && chosen
         ? { start: addressEnd - 'https://'.length, end: addressEnd }

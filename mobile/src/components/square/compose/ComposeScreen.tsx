@@ -74,7 +74,8 @@ export default function ComposeScreen(): ReactNode {
       }
       footer={
         <>
-          <FormError message={form.formError ?? errors.images ?? errors.orgId} />
+          {/* The field at fault may be scrolled out of sight. */}
+          <FormError message={form.formError ?? Object.values(errors)[0]} />
           <Button
             label={moderated ? 'Send for review' : 'Publish'}
             loading={form.submitting}
