@@ -64,6 +64,7 @@ test('offline, the list reads, filters and changes, and the server learns of it 
   const page = await openAs(mei);
   await inboxRow(page, 'Omar Aziz').click();
   await composer(page).fill('Yes, at');
+  await expect.poll(() => onServer(mei, direct)).toMatchObject({ unread: 0 });
   await button(page, 'Back').click();
   await expectRow(page, 'Omar Aziz', 'Draft: Yes, at');
 

@@ -28,7 +28,21 @@ export async function type(page: Page, text: string): Promise<void> {
 }
 
 export async function chooseFromMenu(page: Page, text: string, action: string): Promise<void> {
-  await bubble(page, text).click({ button: 'right' });
+  // The list gives its elements to other messages as pages load, so this aims at a place on screen.
+  const place = await page.waitForFunction(wanted => {
+    const holdsText = (row: Element): boolean =>
+      [...row.querySelectorAll('*')].some(part =>
+        [part, ...part.childNodes].some(node => node.textContent === wanted)
+      );
+    const row = [...document.querySelectorAll('article')].find(holdsText);
+    if (!row) return undefined;
+    row.scrollIntoView({ block: 'nearest' });
+    const { left, top, width, height } = row.getBoundingClientRect();
+    const [x, y] = [left + width / 2, top + height / 2];
+    return row.contains(document.elementFromPoint(x, y)) ? { x, y } : undefined;
+  }, text);
+  const { x, y } = (await place.jsonValue())!;
+  await page.mouse.click(x, y, { button: 'right' });
   await button(page, action).click();
 }
 

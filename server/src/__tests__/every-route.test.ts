@@ -123,26 +123,23 @@ describe.for(routeCases.map(routeCase => [nameOf(routeCase), routeCase]))('%s', 
     await caller.call(route, input);
   });
 
-  test.runIf(route.params ?? route.query ?? route.body)(
-    'answers odd input without a server error',
-    async () => {
-      const { caller = world[by], ...input } = (await prepare?.(world)) ?? {};
-      const variants = [...(route.body ? ODD_VALUES.map(body => ({ body })) : [])];
-      for (const part of ['params', 'query', 'body']) {
-        const values =
-          part === 'body' ? ODD_VALUES : ODD_VALUES.filter(value => value !== '\ud800');
-        for (const field of Object.keys(route[part]?.shape ?? {})) {
-          variants.push(...values.map(value => ({ [part]: { ...input[part], [field]: value } })));
-        }
-      }
-
-      for (const variant of variants) {
-        const { status, body } = await caller.attempt(route, { ...input, ...variant });
-        expect(status, JSON.stringify(variant).slice(0, 300)).toBeLessThan(500);
-        if (status !== 200) expect(body.message).toMatch(/\w/);
+  if (!(route.params ?? route.query ?? route.body)) return;
+  test('answers odd input without a server error', async () => {
+    const { caller = world[by], ...input } = (await prepare?.(world)) ?? {};
+    const variants = [...(route.body ? ODD_VALUES.map(body => ({ body })) : [])];
+    for (const part of ['params', 'query', 'body']) {
+      const values = part === 'body' ? ODD_VALUES : ODD_VALUES.filter(value => value !== '\ud800');
+      for (const field of Object.keys(route[part]?.shape ?? {})) {
+        variants.push(...values.map(value => ({ [part]: { ...input[part], [field]: value } })));
       }
     }
-  );
+
+    for (const variant of variants) {
+      const { status, body } = await caller.attempt(route, { ...input, ...variant });
+      expect(status, JSON.stringify(variant).slice(0, 300)).toBeLessThan(500);
+      if (status !== 200) expect(body.message).toMatch(/\w/);
+    }
+  });
 });
 
 test.for(Object.entries(eventCases))(

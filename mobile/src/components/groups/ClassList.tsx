@@ -1,6 +1,6 @@
 import { peopleRoutes, type RosterClass } from '@campus/contract/groups';
 import { useState, type ReactNode } from 'react';
-import SearchList from '@/components/people/SearchList';
+import SearchList from '@/components/ui/SearchList';
 import { useSearch } from '@/hooks/useSearch';
 import { plural } from '@/lib/plural';
 

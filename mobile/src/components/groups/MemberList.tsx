@@ -1,6 +1,6 @@
 import { groupRoutes, type GroupMember } from '@campus/contract/groups';
 import { useState, type ReactNode } from 'react';
-import SearchList from '@/components/people/SearchList';
+import SearchList from '@/components/ui/SearchList';
 import { useSearch } from '@/hooks/useSearch';
 import MemberRow from './MemberRow';
 

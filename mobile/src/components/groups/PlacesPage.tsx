@@ -1,6 +1,6 @@
 import { groupRoutes, type Group, type ListedPerson } from '@campus/contract/groups';
 import type { ReactNode } from 'react';
-import ListCard from '@/components/people/ListCard';
+import ListCard from '@/components/ui/ListCard';
 import PersonRow from '@/components/people/PersonRow';
 import IconButton from '@/components/ui/IconButton';
 import PagedList from '@/components/ui/PagedList';

@@ -1,7 +1,7 @@
 import { orgRoutes, type OrgSummary } from '@campus/contract/orgs';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import ListCard from '@/components/people/ListCard';
+import ListCard from '@/components/ui/ListCard';
 import PagedList from '@/components/ui/PagedList';
 import SearchField from '@/components/ui/SearchField';
 import Text from '@/components/ui/Text';

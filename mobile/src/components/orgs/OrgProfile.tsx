@@ -2,7 +2,7 @@ import type { Org } from '@campus/contract/orgs';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ListCard from '@/components/people/ListCard';
+import ListCard from '@/components/ui/ListCard';
 import Icon from '@/components/ui/Icon';
 import { openWebLink } from '@/components/ui/web-links';
 import Row from '@/components/ui/Row';

@@ -3,7 +3,7 @@ import type { MemberRole } from '@campus/contract/people';
 import { useState, type ReactNode } from 'react';
 import { useSearch } from '@/hooks/useSearch';
 import { useSession } from '@/store/session.store';
-import SearchList from './SearchList';
+import SearchList from '@/components/ui/SearchList';
 
 interface Props {
   renderPerson: (person: ListedPerson) => ReactNode;

@@ -1,6 +1,6 @@
 import { serviceRoutes, type Service } from '@campus/contract/services';
 import { useState, type ReactNode } from 'react';
-import SearchList from '@/components/people/SearchList';
+import SearchList from '@/components/ui/SearchList';
 import { useSearch } from '@/hooks/useSearch';
 import ServiceRow from './ServiceRow';
 

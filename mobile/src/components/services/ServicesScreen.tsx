@@ -2,7 +2,7 @@ import { serviceRoutes, type Service } from '@campus/contract/services';
 import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import ListCard from '@/components/people/ListCard';
+import ListCard from '@/components/ui/ListCard';
 import Chip from '@/components/ui/Chip';
 import ChipRow from '@/components/ui/ChipRow';
 import Header from '@/components/ui/Header';

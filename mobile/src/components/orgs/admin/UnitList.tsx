@@ -1,6 +1,6 @@
 import { orgRoutes } from '@campus/contract/orgs';
 import { useState, type ReactNode } from 'react';
-import SearchList from '@/components/people/SearchList';
+import SearchList from '@/components/ui/SearchList';
 import Row from '@/components/ui/Row';
 import { useSearch } from '@/hooks/useSearch';
 import { plural } from '@/lib/plural';

@@ -1,6 +1,6 @@
 import { ORG_ROLES, orgRoutes, roleAllows, type OrgRole } from '@campus/contract/orgs';
 import { useState, type ReactNode } from 'react';
-import ListCard from '@/components/people/ListCard';
+import ListCard from '@/components/ui/ListCard';
 import PersonPicker from '@/components/people/PersonPicker';
 import ActionSheet from '@/components/ui/ActionSheet';
 import Button from '@/components/ui/Button';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { EmptyStateProps } from '@/components/ui/EmptyState';
-import PagedList from '@/components/ui/PagedList';
-import SearchField from '@/components/ui/SearchField';
+import type { EmptyStateProps } from './EmptyState';
+import PagedList from './PagedList';
+import SearchField from './SearchField';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { space } from '@/theme';
 import ListCard from './ListCard';

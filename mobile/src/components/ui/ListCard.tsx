@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Card from '@/components/ui/Card';
+import Card from './Card';
 
 /** A card around one row of a list. The row brings the padding. */
 export default function ListCard({ children }: { children: ReactNode }): ReactNode {
