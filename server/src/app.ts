@@ -13,6 +13,7 @@ import { currentRevision } from './db/writer';
 import { features } from './features';
 import { createServe } from './http/api';
 import { asRefusal, MAX_JSON_BYTES } from './http/errors';
+import { createTurnstile } from './http/turnstile';
 import { serveWebApp } from './http/web-app';
 import { attachSockets } from './realtime/sockets';
 
@@ -76,6 +77,9 @@ export async function buildApp(ctx: Context, webDir?: string): Promise<FastifyIn
     transform: jsonSchemaTransform,
   });
 
+  const awaitTurn = createTurnstile();
+  app.addHook('onRequest', () => awaitTurn());
+
   const serve = createServe(app, ctx);
   serve(systemRoutes.openApi, async () => app.swagger());
   serve(systemRoutes.health, async () => {
@@ -84,6 +88,6 @@ export async function buildApp(ctx: Context, webDir?: string): Promise<FastifyIn
   });
   for (const serveFeature of features) serveFeature(serve, ctx);
   await serveWebApp(app, webDir);
-  await attachSockets(app, ctx);
+  await attachSockets(app, ctx, awaitTurn);
   return app;
 }

@@ -7,6 +7,7 @@ import {
   type EventOutcome,
   type MessageAck,
 } from '@campus/contract/socket';
+import type { Member } from '../accounts/sessions';
 import type { Context } from '../context';
 import { asRefusal } from '../http/errors';
 import type { RateLimit } from '../http/rate-limits';
@@ -16,31 +17,37 @@ import { markSeen } from '../messages/receipts';
 import { sendReminder } from '../messages/reminders';
 import { sendMessage } from '../messages/send';
 import type { MemberSocket } from './hub';
+import type { Outlet } from './outlet';
 
 const MAX_UNANSWERED = 2000;
 const MAX_UNANSWERED_CHARACTERS = 32_000_000;
 const READS: RateLimit = { what: 'read marks', max: 6000, perMinutes: 1 };
 
-type Handler = (ctx: Context, socket: MemberSocket, payload: unknown) => Promise<Committed>;
+interface Caller {
+  member: Member;
+  acknowledge(ack: MessageAck): void;
+}
+
+type Handler = (ctx: Context, caller: Caller, payload: unknown) => Promise<Committed>;
 
 const handlers: Record<ClientEventName, Handler> = {
-  async 'message:send'(ctx, socket, payload) {
+  async 'message:send'(ctx, { member, acknowledge }, payload) {
     const outgoing = clientEvents['message:send'].parse(payload);
-    const message = await sendMessage(ctx, socket.data.member, outgoing);
-    socket.emit('message:ack', { id: message.id, state: 'sent', message } satisfies MessageAck);
+    const message = await sendMessage(ctx, member, outgoing);
+    acknowledge({ id: message.id, state: 'sent', message });
     return message;
   },
-  async 'message:read'(ctx, { data: { member } }, payload) {
+  async 'message:read'(ctx, { member }, payload) {
     const { messageId } = clientEvents['message:read'].parse(payload);
     await ctx.limits.consume(READS, member.id);
     return ctx.write(tx => markSeen(tx, member, messageId));
   },
-  async 'conversation:read'(ctx, { data: { member } }, payload) {
+  async 'conversation:read'(ctx, { member }, payload) {
     const { conversationId, seq } = clientEvents['conversation:read'].parse(payload);
     await ctx.limits.consume(READS, member.id);
     return ctx.write(tx => moveReadPosition(tx, member, conversationId, seq));
   },
-  async 'reminder:send'(ctx, { data: { member } }, payload) {
+  async 'reminder:send'(ctx, { member }, payload) {
     return sendReminder(ctx, member, clientEvents['reminder:send'].parse(payload).messageId);
   },
 };
@@ -59,7 +66,7 @@ export interface EventAnswerer {
   finish(): Promise<unknown>;
 }
 
-export function answerEvents(ctx: Context): EventAnswerer {
+export function answerEvents(ctx: Context, outlet: Outlet): EventAnswerer {
   const underWay = new Set<Promise<void>>();
   let finishing = false;
 
@@ -68,14 +75,18 @@ export function answerEvents(ctx: Context): EventAnswerer {
     name: string,
     payload: unknown
   ): Promise<EventOutcome> {
+    const caller: Caller = {
+      member: socket.data.member,
+      acknowledge: ack => outlet.sendNow(socket, ['message:ack', ack]),
+    };
     try {
       if (finishing) throw new Refusal(503, 'The server is restarting.');
       if (!Object.hasOwn(handlers, name)) throw new Refusal(404, 'There is no such event.');
-      const { revision } = await handlers[name as ClientEventName](ctx, socket, payload);
+      const { revision } = await handlers[name as ClientEventName](ctx, caller, payload);
       return { ok: true, revision };
     } catch (error) {
       const refusal = asRefusal(error, ctx.log);
-      if (name === 'message:send') socket.emit('message:ack', refusalAck(payload, refusal));
+      if (name === 'message:send') caller.acknowledge(refusalAck(payload, refusal));
       const { status, message: reason, details } = refusal;
       return { ok: false, status, reason, retryAfterMs: details.retryAfterMs };
     }

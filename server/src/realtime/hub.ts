@@ -3,7 +3,7 @@
 import type { Server, Socket } from 'socket.io';
 import type { Member } from '../accounts/sessions';
 import type { Change } from './changes';
-import { sendEvents, type LiveEvent } from './outlet';
+import type { LiveEvent, Outlet } from './outlet';
 
 export interface SocketData {
   member: Member;
@@ -31,7 +31,7 @@ const SPREAD_MS_PER_SOCKET = 4;
 /** A conversation's room has its id. Callers choose those ids, so a member's room must differ. */
 const roomOf = (userId: string): string => `member ${userId}`;
 
-export function createHub(io: MemberServer): Hub {
+export function createHub(io: MemberServer, outlet: Outlet): Hub {
   const { rooms } = io.sockets.adapter;
   const lastAccessChange = new Map<string, number>();
   let accessChanges = 0;
@@ -51,7 +51,7 @@ export function createHub(io: MemberServer): Hub {
 
   function askToSync(sockets: MemberSocket[], conversationId: string, revision: number): void {
     const spreadMs = sockets.length * SPREAD_MS_PER_SOCKET;
-    sendEvents(sockets, [['conversation:changed', { conversationId, revision, spreadMs }]]);
+    outlet.send(sockets, [['conversation:changed', { conversationId, revision, spreadMs }]]);
   }
 
   function noteAccessChange(userIds: string[]): MemberSocket[] {
@@ -63,7 +63,7 @@ export function createHub(io: MemberServer): Hub {
   function apply(change: Exclude<Change, { type: 'message' }>): void {
     switch (change.type) {
       case 'toUsers':
-        return sendEvents(socketsOf(change.userIds), [[change.event, change.payload]]);
+        return outlet.send(socketsOf(change.userIds), [[change.event, change.payload]]);
       case 'changed': {
         const { userIds, conversationId, revision } = change;
         const sockets = userIds ? socketsOf(userIds) : socketsIn([conversationId]);
@@ -78,7 +78,7 @@ export function createHub(io: MemberServer): Hub {
         const { userIds, conversationId, revision } = change;
         const sockets = noteAccessChange(userIds);
         for (const socket of sockets) void socket.leave(conversationId);
-        return sendEvents(sockets, [['conversation:removed', { conversationId, revision }]]);
+        return outlet.send(sockets, [['conversation:removed', { conversationId, revision }]]);
       }
       case 'signedOut':
         return noteAccessChange([change.userId])
@@ -93,7 +93,7 @@ export function createHub(io: MemberServer): Hub {
     // A run of messages goes out together, conversation by conversation.
     const run = new Map<string, LiveEvent[]>();
     const endRun = (): void => {
-      for (const [conversationId, events] of run) sendEvents(socketsIn([conversationId]), events);
+      for (const [conversationId, events] of run) outlet.send(socketsIn([conversationId]), events);
       run.clear();
     };
     for (const change of changes) {

@@ -5,17 +5,25 @@ import { Server } from 'socket.io';
 import { requireMember, requireSession } from '../accounts/sessions';
 import type { Context } from '../context';
 import { asRefusal } from '../http/errors';
+import type { Turnstile } from '../http/turnstile';
 import { conversationIdsOf } from '../messages/membership';
 import { answerEvents } from './events';
 import { createHub, type MemberServer } from './hub';
+import { createOutlet } from './outlet';
 
-export async function attachSockets(app: FastifyInstance, ctx: Context): Promise<void> {
+export async function attachSockets(
+  app: FastifyInstance,
+  ctx: Context,
+  awaitTurn: Turnstile
+): Promise<void> {
   const io: MemberServer = new Server(app.server, { serveClient: false });
-  const hub = createHub(io);
-  const events = answerEvents(ctx);
+  const outlet = createOutlet();
+  const hub = createHub(io, outlet);
+  const events = answerEvents(ctx, outlet);
   await ctx.followChanges(hub.deliver);
 
   io.use(async (socket, next) => {
+    await awaitTurn();
     try {
       const accessChanges = hub.accessChanges();
       const session = await requireSession(ctx, socket.handshake.auth.token);

@@ -1,0 +1,35 @@
+// SQLite answers without yielding, so requests that arrive together would run as one long task, and
+// chat would wait for the last of them. Here they go in order, a few milliseconds' worth at a time.
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+/** Resolves when it is the caller's turn. */
+export type Turnstile = () => Promise<void>;
+
+const SLICE_MS = 8;
+
+/** Node runs this once the promises that are ready have all run. */
+const promisesRun = (): Promise<void> => new Promise(resolve => process.nextTick(resolve));
+
+export function createTurnstile(): Turnstile {
+  const waiting: (() => void)[] = [];
+  let turning = false;
+
+  async function turn(): Promise<void> {
+    turning = true;
+    while (waiting.length) {
+      await nextTurn();
+      const deadline = performance.now() + SLICE_MS;
+      do {
+        waiting.shift()!();
+        await promisesRun();
+      } while (waiting.length && performance.now() < deadline);
+    }
+    turning = false;
+  }
+
+  return () =>
+    new Promise(resolve => {
+      waiting.push(resolve);
+      if (!turning) void turn();
+    });
+}
