@@ -3,7 +3,7 @@ import { copyFile, mkdir, readdir, rename } from 'node:fs/promises';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { Command } from 'commander';
-import { sqliteFile } from '../db/connect';
+import { sqliteFile } from '../db/sqlite';
 import { OperatorError, readSettings } from '../settings';
 import { uploadsFolder } from '../uploads/folder';
 

@@ -61,14 +61,24 @@ export async function readInbox(
   const highlightRows = groupBy(await readHighlights(db, scope, now), row => row.conversationId);
 
   const conversations = rows.map((row): Conversation => {
-    const { id, kind, groupType, memberCount, role, mutedUntil, createdAt } = row;
-    const { lastSeq, joinedSeq, readSeq } = row;
+    const { id, lastSeq, readSeq } = row;
     const uncounted = uncountedRows[id]?.map(({ seq }) => seq) ?? [];
     const highlights = highlightRows[id]?.map(found => toHighlight(scope.userId, row, found)) ?? [];
     const awaited = highlights.filter(highlight => highlight.awaited).length;
     return {
-      ...{ id, kind, groupType, memberCount, role, mutedUntil, createdAt, revision },
-      ...{ lastSeq, joinedSeq, readSeq, uncounted, highlights },
+      id,
+      revision,
+      lastSeq,
+      readSeq,
+      uncounted,
+      highlights,
+      kind: row.kind,
+      groupType: row.groupType,
+      memberCount: row.memberCount,
+      role: row.role,
+      mutedUntil: row.mutedUntil,
+      createdAt: row.createdAt,
+      joinedSeq: row.joinedSeq,
       title: row.peerName ?? row.title,
       peer: row.peerId ? { id: row.peerId, avatarUrl: row.peerAvatarUrl } : null,
       org: row.orgKind && { id, kind: row.orgKind },

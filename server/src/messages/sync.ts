@@ -10,7 +10,7 @@ import { honourMark, issueMark, type SyncQuery } from './sync-mark';
 
 const MESSAGES_PER_SYNC = 600;
 const pageSizeFor = (conversations: number): number =>
-  clamp(Math.floor(MESSAGES_PER_SYNC / conversations), 5, 30);
+  clamp(Math.floor(MESSAGES_PER_SYNC / conversations), 3, 30);
 
 export async function readSync(
   db: Db,

@@ -7,7 +7,7 @@ import { openContext } from '../../context';
 import { readSettings } from '../../settings';
 import { runCommand } from '../../testing/command';
 import { test } from '../../testing/test';
-import { sqliteFile } from '../connect';
+import { sqliteFile } from '../sqlite';
 import { currentRevision } from '../writer';
 
 test('a start that breaks off before a migration is recorded can be repeated', async ({
