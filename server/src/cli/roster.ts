@@ -28,8 +28,8 @@ interface ImportOptions {
   yes?: boolean;
 }
 
-// A server that finds SQLite locked looks again after 20 ms at most, and must find it free.
-const SQLITE_PAUSE_MS = 20;
+// A server that finds SQLite locked looks again after 25 ms at most, and must find it free.
+const SQLITE_PAUSE_MS = 27;
 
 function addKind(typed: string, kinds: Kinds = new Map()): Kinds {
   const kind = ORG_KINDS.find(known => typed.toLowerCase().endsWith(`=${known}`));

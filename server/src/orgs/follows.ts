@@ -1,6 +1,6 @@
 // The one place that decides who follows an account and keeps its channel and counts in step.
 import { NO_SCOPE, roleAllows, WHOLE_SCHOOL } from '@campus/contract/orgs';
-import { groupBy, isEqual } from 'es-toolkit';
+import { differenceBy, groupBy, intersectionBy, isEqual } from 'es-toolkit';
 import type { Tables } from '../db/schema';
 import { chunksOf, flag } from '../db/values';
 import type { Tx } from '../db/writer';
@@ -78,14 +78,32 @@ async function dueFollows(
 }
 
 async function storeFollows(tx: Tx, ended: Follow[], begun: Follow[]): Promise<void> {
-  for (const [orgId, follows] of Object.entries(groupBy(ended, follow => follow.orgId))) {
+  // A new year changes everyone's cohorts alone, and an update of those leaves the indexes be.
+  const tieOf = (follow: Follow): string =>
+    keyOf(follow) + follow.forced + follow.chosen + follow.publishes;
+  const recohorted = intersectionBy(begun, ended, tieOf);
+  for (const chunk of chunksOf(recohorted)) {
+    await tx.db
+      .insertInto('follows')
+      .values(chunk)
+      .onConflict(conflict =>
+        conflict
+          .columns(['userId', 'orgId'])
+          .doUpdateSet(eb => ({ cohorts: eb.ref('excluded.cohorts') }))
+      )
+      .execute();
+  }
+  const gone = differenceBy(ended, recohorted, tieOf);
+  for (const [orgId, follows] of Object.entries(groupBy(gone, follow => follow.orgId))) {
     await tx.db
       .deleteFrom('follows')
       .where('userId', 'in', idsOf(follows))
       .where('orgId', '=', orgId)
       .execute();
   }
-  for (const chunk of chunksOf(begun)) await tx.db.insertInto('follows').values(chunk).execute();
+  for (const chunk of chunksOf(differenceBy(begun, recohorted, tieOf))) {
+    await tx.db.insertInto('follows').values(chunk).execute();
+  }
   await recountFollowers(tx, ended, begun);
 }
 

@@ -40,6 +40,21 @@ export async function readCatalogue(db: Db, schoolId: string): Promise<Catalogue
   return { schoolId, classes: indexNames(classes), units: indexNames(units) };
 }
 
+export const classSizes = (db: Db, schoolId: string): Promise<{ name: string; places: number }[]> =>
+  db
+    .selectFrom('conversations')
+    .select(({ selectFrom, fn }) => [
+      'title as name',
+      selectFrom('group_places')
+        .select(fn.countAll<number>().as('places'))
+        .whereRef('conversationId', '=', 'conversations.id')
+        .$asScalar()
+        .$notNull()
+        .as('places'),
+    ])
+    .where(eb => eb.and({ schoolId, groupType: 'class' }))
+    .execute();
+
 export async function addClass(
   tx: Tx,
   { schoolId, classes }: Catalogue,

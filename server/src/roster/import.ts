@@ -20,8 +20,8 @@ export interface ApplyOptions {
   onProgress?(done: number, total: number): void;
 }
 
-const WRITE_TARGET_MS = 20;
-const [MIN_BATCH, MAX_BATCH] = [20, 400];
+const WRITE_TARGET_MS = 35;
+const [MIN_BATCH, MAX_BATCH] = [20, 800];
 
 export function describeProblems({ count, examples }: Tally): string {
   const more = count > examples.length ? [`And ${count - examples.length} more.`] : [];

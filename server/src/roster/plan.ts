@@ -10,11 +10,11 @@ import {
   type NewRosterOrg,
   type RosterPreview,
 } from '@campus/contract/roster';
-import { pick } from 'es-toolkit';
+import { partition, pick } from 'es-toolkit';
 import { lastAdminRefusal } from '../admin/last-admin';
 import type { Db } from '../db/schema';
 import { chunksOf } from '../db/values';
-import { readCatalogue, type Names } from './catalogue';
+import { classSizes, readCatalogue, type Names } from './catalogue';
 import {
   changedFields,
   selectEntries,
@@ -57,22 +57,22 @@ export const classTooLarge = (name: string, people: number): string =>
   `The class "${name}" would have ${people.toLocaleString('en')} people, and a group can have ` +
   `at most ${MAX_GROUP_MEMBERS.toLocaleString('en')}.`;
 
-function mention(mentions: Mentions, listed: string[], { keyOf }: Names): void {
+function mention(mentions: Mentions, listed: string[], { keyOf }: Names, people = 1): void {
   const keys = listed.map(keyOf);
   keys.forEach((key, index) => {
     if (!mentions.has(key)) mentions.set(key, { name: listed[index]!, people: 0 });
-    if (keys.indexOf(key) === index) mentions.get(key)!.people += 1;
+    if (keys.indexOf(key) === index) mentions.get(key)!.people += people;
   });
 }
 
-async function* storedEntries(db: Db, schoolId: string): AsyncGenerator<StoredEntry[]> {
+async function* storedEntries(db: Db, schoolId: string): AsyncGenerator<EntryRow[]> {
   for (let after: string | undefined = ''; after !== undefined; await nextTurn()) {
     const rows: EntryRow[] = await selectEntries(db, schoolId)
       .where('memberNo', '>', after)
       .orderBy('memberNo')
       .limit(ROWS_PER_TURN)
       .execute();
-    yield withClassesAndUnits(db, rows);
+    yield rows;
     after = rows.at(-1)?.memberNo;
   }
 }
@@ -137,6 +137,8 @@ export async function planImport(
 
   function matchListed(entry: StoredEntry, listing: Listing): void {
     unmatched.delete(entry.memberNo);
+    const replaced = listing.classes ? entry.classes.map(({ name }) => name) : [];
+    mention(classes, replaced, catalogue.classes, -1);
     const fields = changedFields(listing, entry, catalogue);
     const changes = fields.map(field => FIELD_LABELS[field]);
     if (fields.length)
@@ -149,7 +151,7 @@ export async function planImport(
     else preview.unchanged += 1;
   }
 
-  function matchMissing(entry: StoredEntry): void {
+  function matchMissing(entry: EntryRow): void {
     const sameMailbox = byEmail.get(entry.email);
     if (sameMailbox?.listing.memberNo === entry.memberNo.replace(/^0+/, '')) {
       refuse(
@@ -162,13 +164,14 @@ export async function planImport(
     if (wholeRoster) plan.toSuspend.push(entry.id);
   }
 
+  for (const { name, places } of await classSizes(db, schoolId)) {
+    mention(classes, [name], catalogue.classes, places);
+  }
   for await (const entries of storedEntries(db, schoolId)) {
-    for (const entry of entries) {
-      const listing = unmatched.get(entry.memberNo);
-      if (listing) matchListed(entry, listing);
-      else matchMissing(entry);
-      const kept = listing?.classes ? [] : entry.classes.map(({ name }) => name);
-      mention(classes, kept, catalogue.classes);
+    const [listed, missing] = partition(entries, entry => unmatched.has(entry.memberNo));
+    missing.forEach(matchMissing);
+    for (const entry of await withClassesAndUnits(db, listed)) {
+      matchListed(entry, unmatched.get(entry.memberNo)!);
     }
   }
   for (const chunk of chunksOf([...unmatched.values()], ROWS_PER_TURN)) {

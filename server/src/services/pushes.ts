@@ -34,13 +34,14 @@ export async function owedPushes(
   userIds: string[],
   serviceId?: string
 ): Promise<Push[]> {
+  if (!userIds.length) return [];
   const stored = await db
     .selectFrom('services')
     .select(['id', 'name', 'targetTags', 'dueAt'])
     .where(eb => (serviceId ? eb('id', '=', serviceId) : eb('schoolId', '=', schoolId)))
     .where('removedAt', 'is', null)
     .execute();
-  if (!stored.length || !userIds.length) return [];
+  if (!stored.length) return [];
   const services = stored.map(row => ({
     ...row,
     targetTags: JSON.parse(row.targetTags) as string[],
