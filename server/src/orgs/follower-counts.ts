@@ -1,4 +1,6 @@
 // Followers are counted by cohort as they come and go, so that no read has to scan the follows.
+import type { AccountStatus } from '@campus/contract/accounts';
+import { groupBy, memoize } from 'es-toolkit';
 import { sql, type Selectable } from 'kysely';
 import type { Tables } from '../db/schema';
 import { chunksOf } from '../db/values';
@@ -18,9 +20,10 @@ export function peerCohorts({ grade, major }: Studies): { either: string[]; both
   return { either, both: either.length === 2 ? [either.join(' ')] : [] };
 }
 
-export function cohortsOf(studies: Studies): string[] {
-  const { either, both } = peerCohorts(studies);
-  return [EVERYONE, ...either, ...both];
+/** As a follow stores them. */
+export function cohortsOf(member: Studies & { status: AccountStatus }): string {
+  const { either, both } = peerCohorts(member);
+  return JSON.stringify(member.status === 'verified' ? [EVERYONE, ...either, ...both] : []);
 }
 
 export async function recountFollowers(
@@ -29,8 +32,9 @@ export async function recountFollowers(
   begun: CountedFollow[]
 ): Promise<void> {
   const changes = new Map<string, Tables['follower_counts']>();
+  const listed = memoize((cohorts: string) => JSON.parse(cohorts) as string[]);
   function count({ orgId, cohorts }: CountedFollow, step: number): void {
-    for (const cohort of JSON.parse(cohorts) as string[]) {
+    for (const cohort of listed(cohorts)) {
       const change = changes.get(orgId + cohort) ?? { orgId, cohort, followers: 0 };
       change.followers += step;
       changes.set(orgId + cohort, change);
@@ -49,4 +53,32 @@ export async function recountFollowers(
       )
       .execute();
   }
+}
+
+/** Call it when members' grade or major changes, which leaves whom they follow as it is. */
+export async function moveCohorts(tx: Tx, userIds: string[]): Promise<void> {
+  if (!userIds.length) return;
+  const members = await tx.db
+    .selectFrom('users')
+    .innerJoin('roster_entries', 'roster_entries.userId', 'users.id')
+    .select(['users.id', 'status', 'grade', 'major'])
+    .where('users.id', 'in', userIds)
+    .execute();
+  const before = await tx.db
+    .selectFrom('follows')
+    .select(['orgId', 'cohorts'])
+    .where('userId', 'in', userIds)
+    .execute();
+  const after: CountedFollow[] = [];
+  for (const [cohorts, peers] of Object.entries(groupBy(members, cohortsOf))) {
+    const peerIds = peers.map(({ id }) => id);
+    const moved = await tx.db
+      .updateTable('follows')
+      .set({ cohorts })
+      .where('userId', 'in', peerIds)
+      .returning('orgId')
+      .execute();
+    for (const { orgId } of moved) after.push({ orgId, cohorts });
+  }
+  await recountFollowers(tx, before, after);
 }

@@ -1,6 +1,6 @@
 // The one place that decides who follows an account and keeps its channel and counts in step.
 import { NO_SCOPE, roleAllows, WHOLE_SCHOOL } from '@campus/contract/orgs';
-import { differenceBy, groupBy, intersectionBy, isEqual } from 'es-toolkit';
+import { groupBy, isEqual } from 'es-toolkit';
 import type { Tables } from '../db/schema';
 import { chunksOf, flag } from '../db/values';
 import type { Tx } from '../db/writer';
@@ -46,9 +46,7 @@ async function dueFollows(
     .$if(focus !== undefined, query => query.where('orgId', '=', focus?.orgId ?? ''))
     .execute();
 
-  const cohorts = new Map(
-    people.map(one => [one.id, JSON.stringify(one.status === 'verified' ? cohortsOf(one) : [])])
-  );
+  const cohorts = new Map(people.map(one => [one.id, cohortsOf(one)]));
   const due = new Map<string, Follow>();
   function need(userId: string, orgId: string, reason: Partial<Follow>): void {
     const none = {
@@ -78,32 +76,14 @@ async function dueFollows(
 }
 
 async function storeFollows(tx: Tx, ended: Follow[], begun: Follow[]): Promise<void> {
-  // A new year changes everyone's cohorts alone, and an update of those leaves the indexes be.
-  const tieOf = (follow: Follow): string =>
-    keyOf(follow) + follow.forced + follow.chosen + follow.publishes;
-  const recohorted = intersectionBy(begun, ended, tieOf);
-  for (const chunk of chunksOf(recohorted)) {
-    await tx.db
-      .insertInto('follows')
-      .values(chunk)
-      .onConflict(conflict =>
-        conflict
-          .columns(['userId', 'orgId'])
-          .doUpdateSet(eb => ({ cohorts: eb.ref('excluded.cohorts') }))
-      )
-      .execute();
-  }
-  const gone = differenceBy(ended, recohorted, tieOf);
-  for (const [orgId, follows] of Object.entries(groupBy(gone, follow => follow.orgId))) {
+  for (const [orgId, follows] of Object.entries(groupBy(ended, follow => follow.orgId))) {
     await tx.db
       .deleteFrom('follows')
       .where('userId', 'in', idsOf(follows))
       .where('orgId', '=', orgId)
       .execute();
   }
-  for (const chunk of chunksOf(differenceBy(begun, recohorted, tieOf))) {
-    await tx.db.insertInto('follows').values(chunk).execute();
-  }
+  for (const chunk of chunksOf(begun)) await tx.db.insertInto('follows').values(chunk).execute();
   await recountFollowers(tx, ended, begun);
 }
 

@@ -12,7 +12,7 @@ import { settleFollows } from './follows';
 export const SWEEP_START = '';
 const MEMBERS_PER_WRITE = 100;
 
-/** Call it when members verify, are suspended or restored, or their units, grade or major change. */
+/** Call it when members verify, are suspended or restored, or their units change. */
 export const syncForcedFollows = (tx: Tx, schoolId: string, userIds: string[]): Promise<void> =>
   settleFollows(tx, schoolId, userIds);
 

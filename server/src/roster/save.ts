@@ -7,6 +7,7 @@ import { chunksOf } from '../db/values';
 import type { Tx } from '../db/writer';
 import { setClassPlaces } from '../groups/places';
 import { refreshDirectConversations } from '../messages/direct';
+import { moveCohorts } from '../orgs/follower-counts';
 import { syncForcedFollows } from '../orgs/forced-follows';
 import { pushRecommendations } from '../services/pushes';
 import type { Catalogue, Names } from './catalogue';
@@ -99,7 +100,7 @@ async function copyToAccounts({ db }: Tx, userIds: string[]): Promise<void> {
     .execute();
 }
 
-/** Takes a few hundred at most. Every class and unit that they name must be in the catalogue. */
+/** Takes a thousand at most. Every class and unit that they name must be in the catalogue. */
 export async function saveListings(
   tx: Tx,
   catalogue: Catalogue,
@@ -129,7 +130,8 @@ export async function saveListings(
       noLongerStaff: before.role === 'staff' && role === 'student',
     }))
   );
-  await syncForcedFollows(tx, schoolId, userIdsOf(touching(edits, 'orgs', 'grade', 'major')));
+  await moveCohorts(tx, userIdsOf(touching(edits, 'grade', 'major')));
+  await syncForcedFollows(tx, schoolId, userIdsOf(touching(edits, 'orgs')));
   await pushRecommendations(tx, schoolId, userIdsOf(touching(edits, 'grade', 'major', 'stage')));
   for (const userId of userIdsOf(touching(edits, 'realName'))) {
     await refreshDirectConversations(tx, userId);

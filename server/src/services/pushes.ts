@@ -105,12 +105,10 @@ export async function pushRecommendations(
   schoolId: string,
   userIds: string[]
 ): Promise<void> {
-  const owed = await owedPushes(tx, schoolId, userIds.slice(0, NOTICES_PER_WRITE));
+  const isBulk = userIds.length > NOTICES_PER_WRITE;
+  const owed = isBulk ? [] : await owedPushes(tx, schoolId, userIds);
   await sendPushes(tx, schoolId, owed.slice(0, NOTICES_PER_WRITE));
-  const later = new Set([
-    ...owed.slice(NOTICES_PER_WRITE).map(push => push.userId),
-    ...userIds.slice(NOTICES_PER_WRITE),
-  ]);
+  const later = new Set(isBulk ? userIds : owed.slice(NOTICES_PER_WRITE).map(push => push.userId));
   for (const chunk of chunksOf([...later])) {
     await tx.db
       .insertInto('push_backlog')

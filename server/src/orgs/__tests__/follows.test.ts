@@ -1,5 +1,6 @@
 import { conversationRoutes } from '@campus/contract/conversations';
 import { orgRoutes } from '@campus/contract/orgs';
+import { rosterRoutes } from '@campus/contract/roster';
 import { expect } from 'vitest';
 import { eventually } from '../../testing/eventually';
 import { test } from '../../testing/test';
@@ -150,13 +151,9 @@ test('accounts are recommended by followers who share my major or grade', async 
     );
   expect(await ranking()).toEqual(['Code 2/3', 'Band 1/3', 'Art 0/2']);
 
-  await change(campus, outsider, db =>
-    db
-      .updateTable('roster_entries')
-      .set({ major: 'CS' })
-      .where('userId', '=', outsider.id)
-      .execute()
-  );
+  const roster = `memberNo,realName,email,major\n${outsider.memberNo},Outsider,${outsider.email},CS`;
+  await admin.call(rosterRoutes.import, { query: {}, file: Buffer.from(roster) });
+  expect(await ranking()).toEqual(['Band 2/3', 'Code 2/3', 'Art 1/2']);
   await change(campus, lawyer, db =>
     db.updateTable('users').set({ status: 'suspended' }).where('id', '=', lawyer.id).execute()
   );

@@ -206,6 +206,10 @@ test('a class over 2,000 is refused by name, counting those already in it', asyn
   expect((await admin.preview(ROSTER)).problems.examples).toEqual([
     'The class "Law 1" would have 2,002 people, and a group can have at most 2,000.',
   ]);
+  const twoLeave = `${ROSTER}\nS0,P 0,s0@test.example,,,Law 2,\nS1,P 1,s1@test.example,,,,`;
+  for (const roster of [twoLeave, crowd(2000, () => 'Law 1')]) {
+    expect((await admin.preview(roster)).problems.examples).toEqual([]);
+  }
   const body = { ...ANA, id: crypto.randomUUID(), classes: ['Law 1'] };
   expect((await admin.attempt(adminRoutes.addEntry, { body })).status).toBe(422);
 });
