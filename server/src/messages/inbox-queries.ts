@@ -40,6 +40,9 @@ const withMine = ({ userId, since, conversationId }: InboxScope): RawBuilder<unk
 const MESSAGE_COLUMNS = sql`x.*, title as "conversationTitle", u."displayName",
   u.role as "senderRole", u."avatarUrl"`;
 
+/** Cheaper than having the database sort rows this wide. */
+const inOrder = <Row extends MessageRow>(rows: Row[]): Row[] => rows.sort((a, b) => a.seq - b.seq);
+
 export async function readInboxRows(db: Db, scope: InboxScope): Promise<InboxRow[]> {
   const { rows } = await sql<InboxRow>`${withMine(scope)}
     select mine.*, peer."displayName" as "peerName", peer."avatarUrl" as "peerAvatarUrl"
@@ -96,9 +99,10 @@ export async function readHighlights(
     from wanted cross join messages x
     left join users u on u.id = x."senderId"
     left join marks k on k."userId" = ${userId} and k."conversationId" = wanted.id and k.seq = x.seq
-    where x."conversationId" = wanted.id and x.seq = wanted.seq and x."deletedAt" is null
-    order by x.seq`.execute(db);
-  return rows;
+    where x."conversationId" = wanted.id and x.seq = wanted.seq and x."deletedAt" is null`.execute(
+    db
+  );
+  return inOrder(rows);
 }
 
 /** Each conversation's last message, and those of its last `count` that the member lacks. */
@@ -107,9 +111,10 @@ export async function readLatest(db: Db, scope: InboxScope, count: number): Prom
     select ${MESSAGE_COLUMNS} from mine cross join messages x
     left join users u on u.id = x."senderId"
     where x."conversationId" = mine.id and x.seq > mine."lastSeq" - ${count}
-      and (x.seq = mine."lastSeq" or x.revision > ${scope.since} or mine."joinedRevision" > ${scope.since})
-    order by x.seq`.execute(db);
-  return rows;
+      and (x.seq = mine."lastSeq" or x.revision > ${scope.since} or mine."joinedRevision" > ${scope.since})`.execute(
+    db
+  );
+  return inOrder(rows);
 }
 
 /** Messages before the last `count` that were deleted, pinned or read after `since`. */

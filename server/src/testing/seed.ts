@@ -6,7 +6,7 @@ import { hashSync } from '@node-rs/argon2';
 import { startSession, type Member } from '../accounts/sessions';
 import type { Context } from '../context';
 import { flag } from '../db/values';
-import { addMembers, createConversation } from '../messages/membership';
+import { addMembers, createConversation, type NewConversation } from '../messages/membership';
 import { createClient, type Client } from './client';
 
 export const TEST_PASSWORD = 'correct horse';
@@ -52,6 +52,18 @@ export async function createSeeder(url: string, write: Context['write']): Promis
     });
   const ownSchoolId = await addSchool('Test University');
 
+  const addConversation = (
+    values: Omit<NewConversation, 'schoolId'>,
+    manager: Member,
+    members: Member[]
+  ): Promise<string> =>
+    write(async tx => {
+      const id = await createConversation(tx, { ...values, schoolId: manager.schoolId });
+      await addMembers(tx, id, [manager.id], values.kind === 'group' ? 'owner' : 'admin');
+      await addMembers(tx, id, idsOf(members));
+      return id;
+    });
+
   return {
     schoolId: ownSchoolId,
     addSchool,
@@ -91,28 +103,8 @@ export async function createSeeder(url: string, write: Context['write']): Promis
         };
       }),
     addGroup: (title, owner, members, groupType = 'course') =>
-      write(async tx => {
-        const id = await createConversation(tx, {
-          schoolId: owner.schoolId,
-          kind: 'group',
-          title,
-          groupType,
-        });
-        await addMembers(tx, id, [owner.id], 'owner');
-        await addMembers(tx, id, idsOf(members));
-        return id;
-      }),
+      addConversation({ kind: 'group', title, groupType }, owner, members),
     addChannel: (title, editor, followers, orgKind = 'department') =>
-      write(async tx => {
-        const id = await createConversation(tx, {
-          schoolId: editor.schoolId,
-          kind: 'channel',
-          title,
-          orgKind,
-        });
-        await addMembers(tx, id, [editor.id], 'admin');
-        await addMembers(tx, id, idsOf(followers));
-        return id;
-      }),
+      addConversation({ kind: 'channel', title, orgKind }, editor, followers),
   };
 }
