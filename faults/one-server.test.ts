@@ -1,6 +1,10 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
+import { Agent, request } from 'node:http';
+import { connect } from 'node:net';
+import { json } from 'node:stream/consumers';
 import { accountRoutes } from '@campus/contract/accounts';
 import { conversationRoutes } from '@campus/contract/conversations';
 import { messageRoutes } from '@campus/contract/messages';
@@ -52,6 +56,38 @@ test('SIGTERM answers what it accepted and exits with 0', async ({ campus }) => 
   await serve(campus);
   await chatter.progress();
   await chatter.expectNothingLost();
+});
+
+test('SIGTERM waits for a request under way, and for no silent client', async ({ campus }) => {
+  const admin = await campus.addMember('Admin', { role: 'staff', isAdmin: true });
+  const group = await campus.addGroup('Office', admin, []);
+  await campus.halt();
+  const server = await serve(campus);
+  const { port } = new URL(server.url);
+  (await admin.connect()).socket.io.engine.transport.ws.pause();
+  const mute = connect(port, '127.0.0.1').on('error', () => undefined);
+  await once(mute, 'connect');
+  const live = await admin.connect();
+  const slow = request(`${server.url}/api/conversations/${group}/messages`, {
+    method: 'POST',
+    agent: new Agent({ keepAlive: true }),
+    headers: {
+      authorization: `Bearer ${admin.token}`,
+      'content-type': 'application/json',
+      expect: '100-continue',
+    },
+  });
+  await once(slow, 'continue');
+
+  const exited = server.stop('SIGTERM');
+  await expect.poll(() => live.socket.connected).toBe(false);
+  const [response] = await once(
+    slow.end(JSON.stringify({ id: randomUUID(), body: 'Last word' })),
+    'response'
+  );
+
+  expect(await json(response)).toMatchObject({ message: { body: 'Last word' } });
+  expect(await exited).toBe(0);
 });
 
 onLinux('while the disk refuses writes, sends wait and reads go on', async ({ campus }) => {
@@ -125,7 +161,7 @@ test('with SMTP down chat goes on, Verify says so, and the log keeps no secret',
 });
 
 onLinux(
-  'a client that stops reading is cut off, and costs a bounded amount of memory',
+  'clients that stop reading are cut off, and share a bounded amount of memory',
   async ({ campus }) => {
     const group = await addGroupOf(campus, 2);
     const stalled = await campus.addMember('Stalled');
@@ -133,12 +169,12 @@ onLinux(
     const hall = await campus.addGroup('Hall', loud, [stalled]);
     await campus.halt();
     const server = await serve(campus);
-    const residentMb = () =>
-      readFileSync(`/proc/${server.child.pid}/status`, 'utf8').match(/VmRSS:\s+(\d+)/)[1] / 1024;
+    const peakMb = () =>
+      readFileSync(`/proc/${server.child.pid}/status`, 'utf8').match(/VmHWM:\s+(\d+)/)[1] / 1024;
     const chatter = await startChatter([server.url], group);
-    const live = await stalled.connect();
+    const [live, ...others] = await Promise.all([...Array(200)].map(() => stalled.connect()));
     const stream = live.socket.io.engine.transport.ws;
-    stream.pause();
+    for (const { socket } of [live, ...others]) socket.io.engine.transport.ws.pause();
 
     const senders = await Promise.all([...Array(20)].map(() => loud.connect()));
     const body = '文'.repeat(4000);
@@ -150,7 +186,8 @@ onLinux(
       })
     );
 
-    expect(residentMb()).toBeLessThan(500);
+    expect(peakMb()).toBeLessThan(500);
+    for (const { socket } of others) socket.io.engine.transport.ws.terminate();
     stream.resume();
     await expect.poll(() => live.socket.connected).toBe(false);
     expect(live.received('message:new').length).toBeLessThan(2000);

@@ -12,6 +12,7 @@ import type { Context } from './context';
 import { currentRevision } from './db/writer';
 import { features } from './features';
 import { createServe } from './http/api';
+import { hangUpOnceAnswered } from './http/draining';
 import { asRefusal, MAX_JSON_BYTES } from './http/errors';
 import { createTurnstile } from './http/turnstile';
 import { serveWebApp } from './http/web-app';
@@ -89,5 +90,6 @@ export async function buildApp(ctx: Context, webDir?: string): Promise<FastifyIn
   for (const serveFeature of features) serveFeature(serve, ctx);
   await serveWebApp(app, webDir);
   await attachSockets(app, ctx, awaitTurn);
+  hangUpOnceAnswered(app);
   return app;
 }

@@ -1,6 +1,7 @@
 // Sends the same events to many sockets. Socket.IO's broadcast costs a system call per event and
 // socket, all in one task. Here events are framed once and written in short slices, and whatever
 // has gathered for a socket by its turn leaves in one write. On the wire they are ordinary events.
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Socket } from 'socket.io';
 import * as ws from 'ws';
 
@@ -11,6 +12,8 @@ export interface Outlet {
   send(sockets: Socket[], events: LiveEvent[]): void;
   /** Takes no turn, for an answer that the client is waiting for. */
   sendNow(socket: Socket, event: LiveEvent): void;
+  /** Resolves once all that is committed has been written. */
+  finish(): Promise<void>;
 }
 
 /** A client this far behind has stopped reading. It catches up by sync when it connects again. */
@@ -62,8 +65,11 @@ export function createOutlet(): Outlet {
     unsent.delete(socket);
     const stream = socket.request.socket;
     if (!frames || !socket.connected || !stream.writable) return;
-    if (stream.writableLength > MAX_UNSENT_BYTES) stream.destroy();
-    else stream.write(frames.length === 1 ? frames[0]! : Buffer.concat(frames));
+    if (stream.writableLength > MAX_UNSENT_BYTES) return void stream.destroy();
+    // Joined by the system call, not copied, so that stalled clients all hold the same buffers.
+    stream.cork();
+    for (const bytes of frames) stream.write(bytes);
+    stream.uncork();
   }
 
   function writeSlice(): void {
@@ -94,6 +100,10 @@ export function createOutlet(): Outlet {
     sendNow(socket, event) {
       gather([socket], [event]);
       flush(socket);
+    },
+    async finish() {
+      do await nextTurn();
+      while (unsent.size);
     },
   };
 }

@@ -2,6 +2,7 @@
 import { UNAUTHORISED } from '@campus/contract/socket';
 import type { FastifyInstance } from 'fastify';
 import { Server } from 'socket.io';
+import { WebSocketServer, type ServerOptions } from 'ws';
 import { requireMember, requireSession } from '../accounts/sessions';
 import type { Context } from '../context';
 import { asRefusal } from '../http/errors';
@@ -11,12 +12,22 @@ import { answerEvents } from './events';
 import { createHub, type MemberServer } from './hub';
 import { createOutlet } from './outlet';
 
+/** A phone that is out of signal never answers a close, and would hold up a restart for 30 s. */
+class PromptlyClosing extends WebSocketServer {
+  constructor(options: ServerOptions) {
+    super({ ...options, closeTimeout: 2000 } as ServerOptions);
+  }
+}
+
 export async function attachSockets(
   app: FastifyInstance,
   ctx: Context,
   awaitTurn: Turnstile
 ): Promise<void> {
-  const io: MemberServer = new Server(app.server, { serveClient: false });
+  const io: MemberServer = new Server(app.server, {
+    serveClient: false,
+    wsEngine: PromptlyClosing,
+  });
   const outlet = createOutlet();
   const hub = createHub(io, outlet);
   const events = answerEvents(ctx, outlet);
@@ -48,6 +59,7 @@ export async function attachSockets(
 
   app.addHook('preClose', async () => {
     await events.finish();
+    await outlet.finish();
     // Closing the transport, unlike a disconnect packet, makes clients reconnect by themselves.
     io.engine.close();
   });
