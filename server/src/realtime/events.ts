@@ -1,4 +1,5 @@
-// Answers a socket's events, one at a time and in order, with the rules that REST calls.
+// Answers a socket's events in order, with the rules that REST calls. A send waits only for earlier
+// sends, since a read mark may be far back in the queue of writes.
 import type { Committed } from '@campus/contract/messages';
 import {
   clientEvents,
@@ -94,7 +95,8 @@ export function answerEvents(ctx: Context, outlet: Outlet): EventAnswerer {
 
   return {
     listen(socket) {
-      let previous = Promise.resolve();
+      let lastSend = Promise.resolve();
+      let allEarlier = lastSend;
       let unanswered = 0;
       let characters = 0;
       socket.conn.on('data', (frame: string) => {
@@ -103,7 +105,8 @@ export function answerEvents(ctx: Context, outlet: Outlet): EventAnswerer {
       socket.onAny((name: string, ...args: unknown[]) => {
         if (++unanswered > MAX_UNANSWERED) return void socket.conn.close();
         const callback = args.find(argument => typeof argument === 'function');
-        const turn = previous.then(async () => {
+        const isSend = name === 'message:send';
+        const turn = (isSend ? lastSend : allEarlier).then(async () => {
           // What a closed socket left waiting must not overtake its owner's next connection.
           if (socket.connected) {
             const outcome = await answer(socket, name, args[0]);
@@ -113,7 +116,8 @@ export function answerEvents(ctx: Context, outlet: Outlet): EventAnswerer {
           underWay.delete(turn);
         });
         underWay.add(turn);
-        previous = turn;
+        if (isSend) lastSend = turn;
+        allEarlier = allEarlier.then(() => turn);
       });
     },
     finish() {

@@ -103,17 +103,35 @@ test('the journal is pruned, and a reader that needed the pruned part is told so
   expect(await readJournal(campus.ctx.db, revision - 1, revision)).toEqual([{ type: 'missed' }]);
 });
 
+/** Resolves once the queue of writes stands still, with the function that lets it go on. */
+const holdWrites = campus =>
+  new Promise(held => void campus.ctx.write(() => new Promise(release => held(release))));
+
+test('a send overtakes a waiting read mark, and nothing overtakes a send', async ({ campus }) => {
+  const ann = await campus.addMember('Ann');
+  const conversationId = await campus.addGroup('Notes', ann, []);
+  const live = await ann.connect();
+  const release = await holdWrites(campus);
+  const id = crypto.randomUUID();
+
+  const earlier = live.emit('conversation:read', { conversationId, seq: 0 });
+  expect(await live.emit('message:send', { conversationId })).toMatchObject({ status: 422 });
+  const sent = live.emit('message:send', { id, conversationId, body: 'Hello' });
+  const later = live.emit('message:read', { messageId: id });
+  release();
+
+  expect(await Promise.all([earlier, sent, later])).toMatchObject(Array(3).fill({ ok: true }));
+});
+
 test('a socket that piles up large events behind a waiting one is closed', async ({ campus }) => {
   const ann = await campus.addMember('Ann');
   const conversationId = await campus.addGroup('Notes', ann, []);
   const live = await ann.connect();
-  let release;
-  const stalled = campus.ctx.write(() => new Promise(resolve => (release = resolve)));
+  const release = await holdWrites(campus);
 
-  live.socket.emit('conversation:read', { conversationId, seq: 0 });
+  live.socket.emit('message:send', { id: crypto.randomUUID(), conversationId, body: 'First' });
   for (let n = 0; n < 40; n++) live.socket.emit('message:send', { body: 'x'.repeat(900_000) });
 
   await expect.poll(() => live.socket.connected).toBe(false);
   release();
-  await stalled;
 });
