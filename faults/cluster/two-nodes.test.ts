@@ -1,12 +1,15 @@
 // Two real `campus serve` processes on one PostgreSQL and one Redis.
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { accountRoutes } from '@campus/contract/accounts';
 import { groupRoutes } from '@campus/contract/groups';
 import { messageRoutes } from '@campus/contract/messages';
 import { systemRoutes } from '@campus/contract/system';
+import pg from 'pg';
 import { expect, test as base } from 'vitest';
 import { transportFor } from '@/services/messaging/__tests__/support/campus';
 import { startCampus } from '../../server/src/testing/campus';
+import { eventually } from '../../server/src/testing/eventually';
 import { createDatabase, startPostgres } from '../../server/src/testing/postgres';
 import { addGroupOf, startChatter } from '../support/chatter';
 import { serve } from '../support/program';
@@ -94,7 +97,37 @@ test('when one node is killed, its members carry on through the other', async ({
   await chatter.expectNothingLost();
 });
 
-test('chat goes on across nodes while Redis restarts', async ({ cluster }) => {
+test('a node that hangs in a write holds up the other only for a while', async ({ cluster }) => {
+  const group = await addGroupOf(cluster.campus, 4);
+  const elsewhere = await addGroupOf(cluster.campus, 1);
+  const [a, b] = await cluster.startNodes();
+  const chatter = await startChatter([a.url], group);
+  const observer = new pg.Client(cluster.postgres.url);
+  await observer.connect();
+  const isWriting = `select 1 from pg_stat_activity
+    where state = 'idle in transaction' and backend_xid is not null`;
+
+  await eventually(
+    'the node to hang in a write',
+    async () => {
+      a.child.kill('SIGCONT');
+      await sleep(Math.random() * 30);
+      a.child.kill('SIGSTOP');
+      await sleep(50);
+      return (await observer.query(isWriting)).rowCount;
+    },
+    60_000
+  );
+  await observer.end();
+
+  const sent = await cluster.via(b, elsewhere.members[0]).send(elsewhere.group, 'Still here');
+  expect(sent.seq).toBe(1);
+  a.child.kill('SIGCONT');
+  await chatter.progress();
+  await chatter.expectNothingLost();
+});
+
+test('chat goes on across nodes while Redis hangs, and while it restarts', async ({ cluster }) => {
   const group = await addGroupOf(cluster.campus, 4);
   const nodes = await cluster.startNodes();
   const chatter = await startChatter(
@@ -103,6 +136,8 @@ test('chat goes on across nodes while Redis restarts', async ({ cluster }) => {
   );
   await chatter.progress();
 
+  cluster.redis.signal('SIGSTOP');
+  await chatter.progress();
   await cluster.redis.stop();
   await chatter.progress();
   await cluster.redis.start();

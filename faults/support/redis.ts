@@ -20,6 +20,7 @@ export async function startRedis() {
   return {
     url: `redis://127.0.0.1:${port}`,
     start,
+    signal: name => child.kill(name),
     stop: async () => child.kill('SIGKILL') && (await once(child, 'exit')),
   };
 }

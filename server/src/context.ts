@@ -48,7 +48,7 @@ async function openData(settings: Settings, log: Logger): Promise<Database> {
     await migrate(database.db);
     return database;
   } catch (error) {
-    await database?.db.destroy();
+    await database?.close();
     const { message, code } = error as NodeJS.ErrnoException;
     throw new OperatorError(`Cannot use ${place}: ${message || code}`);
   }
@@ -60,9 +60,10 @@ export async function openContext(settings: Settings, parts: ContextParts = {}):
     log = pino({ level: settings.LOG_LEVEL, serializers: { err: describeError } }),
     mailer = createSmtpMailer(settings),
   } = parts;
-  const { db, snapshot } = await openData(settings, log);
+  const database = await openData(settings, log);
+  const { db, snapshot } = database;
   const cluster = joinCluster(settings.REDIS_URL, log);
-  const writer = createWriter({ db, clock, log, cluster });
+  const writer = createWriter({ db: database.writerDb, clock, log, cluster });
 
   return {
     ...writer,
@@ -80,7 +81,7 @@ export async function openContext(settings: Settings, parts: ContextParts = {}):
       await writer.close();
       cluster.leave();
       mailer.close();
-      await db.destroy();
+      await database.close();
     },
   };
 }

@@ -28,8 +28,8 @@ interface ImportOptions {
   yes?: boolean;
 }
 
-// A server that finds SQLite locked looks again after 25 ms at most, and must find it free.
-const SQLITE_PAUSE_MS = 27;
+// A running server writes in these pauses. If it finds SQLite locked, it looks again within 25 ms.
+const PAUSE_MS = 27;
 
 function addKind(typed: string, kinds: Kinds = new Map()): Kinds {
   const kind = ORG_KINDS.find(known => typed.toLowerCase().endsWith(`=${known}`));
@@ -90,8 +90,7 @@ async function importFile(file: string, options: ImportOptions): Promise<void> {
     if (options.preview || !(await isAgreed(options, plan.toSuspend.length))) {
       return console.log('Nothing was imported.');
     }
-    const pauseMs = ctx.settings.DATABASE_URL ? 0 : SQLITE_PAUSE_MS;
-    await applyPlan(ctx, plan, { pauseMs, onProgress: progressPrinter() });
+    await applyPlan(ctx, plan, { pauseMs: PAUSE_MS, onProgress: progressPrinter() });
     console.log('The roster is imported.');
   });
 }

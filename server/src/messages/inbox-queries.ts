@@ -111,6 +111,7 @@ export async function readLatest(db: Db, scope: InboxScope, count: number): Prom
     select ${MESSAGE_COLUMNS} from mine cross join messages x
     left join users u on u.id = x."senderId"
     where x."conversationId" = mine.id and x.seq > mine."lastSeq" - ${count}
+      and x.seq <= mine."lastSeq"
       and (x.seq = mine."lastSeq" or x.revision > ${scope.since} or mine."joinedRevision" > ${scope.since})`.execute(
     db
   );

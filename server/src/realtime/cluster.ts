@@ -22,8 +22,9 @@ const ignore = (): void => undefined;
 export function joinCluster(redisUrl: string | undefined, log: Logger): Cluster {
   const nodeId = randomUUID();
   const connectedHere = new Set<string>();
+  // A Redis that falls silent is dropped, so that only the first commands wait for it.
   const redis = redisUrl
-    ? new Redis(redisUrl, { enableOfflineQueue: false, commandTimeout: 1000 })
+    ? new Redis(redisUrl, { enableOfflineQueue: false, commandTimeout: 1000, socketTimeout: 1000 })
     : undefined;
   const subscriber = redis?.duplicate({ autoResubscribe: false });
   let wake = ignore;

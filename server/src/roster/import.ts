@@ -15,7 +15,7 @@ import { inSavingOrder } from './save-order';
 export interface ApplyOptions {
   /** Owns the new classes and organisations. By default, the longest-standing school admin. */
   ownerId?: string;
-  /** A rest after each write, in which another process gets its turn at SQLite. */
+  /** A rest after each write, in which another process gets its turn. */
   pauseMs?: number;
   onProgress?(done: number, total: number): void;
 }

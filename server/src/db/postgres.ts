@@ -1,0 +1,33 @@
+import { PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+const SESSION_SETTINGS = [
+  // A node that hangs in a write, or loses power, would otherwise hold up all other nodes' writes.
+  `set idle_in_transaction_session_timeout = '5s'`,
+  // With the default, which is for spinning disks, a large inbox scans every message of the school.
+  'set random_page_cost = 1.1',
+  'set jit = off',
+].join(';');
+
+export function postgresDialect(
+  connectionString: string,
+  connections: number,
+  log: Logger
+): PostgresDialect {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    max: connections,
+    connectionTimeoutMillis: 10_000,
+    onConnect(client) {
+      // Without this listener and the next, a database restart would end the process.
+      client.on('error', () => undefined);
+      return client.query(SESSION_SETTINGS);
+    },
+  });
+  pool.on('error', err => log.warn({ err }, 'Lost a connection to PostgreSQL'));
+  return new PostgresDialect({ pool });
+}
