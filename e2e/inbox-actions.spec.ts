@@ -11,6 +11,8 @@ import {
   expectRows,
   filterChip,
   inboxRow,
+  inboxRows,
+  messagesTab,
   shelfItem,
   shelfItems,
 } from './support/inbox';
@@ -61,6 +63,23 @@ test('a finger swipes and long-presses a row, and a second device follows', asyn
   await expectRow(page, 'Algorithms', 'Course, Omar Aziz: line 3');
   await row.tap();
   await expect(bubble(page, 'line 3')).toBeVisible();
+});
+
+test('a toast sits between the last row and the tab bar, and covers neither', async ({
+  campus,
+  openAs,
+}) => {
+  const { mei } = await addInbox(campus);
+  const page = await openAs(mei);
+  await chooseForRow(page, 'Algorithms', 'Mute', 'For 1 hour');
+  const toast = page.getByRole('alert').filter({ hasText: 'Muted.' });
+  const box = (await toast.boundingBox())!;
+  const [row, tab] = [
+    (await inboxRows(page).last().boundingBox())!,
+    (await messagesTab(page).boundingBox())!,
+  ];
+  expect(box.y).toBeGreaterThan(row.y + row.height);
+  expect(box.y + box.height).toBeLessThan(tab.y);
 });
 
 test('a slow drag opens neither the menu nor the conversation, and a click closes the row', async ({

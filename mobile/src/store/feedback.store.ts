@@ -23,9 +23,16 @@ interface Feedback {
   question: (Question & { answer: (agreed: boolean) => void }) | null;
   /** The open sheets and viewers, lowest first. Feedback is drawn in the top one. */
   layers: string[];
+  /** The screen in front, which draws the toast while no layer is open. */
+  screen: string | null;
 }
 
-export const useFeedback = create<Feedback>(() => ({ toast: null, question: null, layers: [] }));
+export const useFeedback = create<Feedback>(() => ({
+  toast: null,
+  question: null,
+  layers: [],
+  screen: null,
+}));
 
 export const toast = (text: string, tone: ToastTone = 'success', action?: Toast['action']): void =>
   useFeedback.setState({ toast: { text, tone, action } });
@@ -43,6 +50,12 @@ export function confirm(question: Question): Promise<boolean> {
     };
     useFeedback.setState({ question: { ...question, answer } });
   });
+}
+
+/** Returns how to say that the screen has left the front. */
+export function focusScreen(id: string): () => void {
+  useFeedback.setState({ screen: id });
+  return () => useFeedback.setState(({ screen }) => ({ screen: screen === id ? null : screen }));
 }
 
 /** Returns how to close the layer. */

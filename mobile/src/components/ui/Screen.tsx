@@ -5,6 +5,7 @@ import { colors, sizes, space } from '@/theme';
 import FailedWritesBanner from './FailedWritesBanner';
 import FormScroll from './FormScroll';
 import OfflineBanner from './OfflineBanner';
+import ScreenToast from './ScreenToast';
 
 interface Props {
   header?: ReactNode;
@@ -44,6 +45,7 @@ export default function Screen({
       ) : (
         <View style={styles.body}>{children}</View>
       )}
+      <ScreenToast />
       <View style={[{ paddingBottom: bottom }, !!footer && styles.bar]}>
         {footer ? <View style={!bareFooter && styles.footer}>{footer}</View> : null}
       </View>

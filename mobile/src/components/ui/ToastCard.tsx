@@ -1,7 +1,5 @@
-import { SECOND } from '@campus/contract/time';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { dismissToast, type Toast } from '@/store/feedback.store';
 import { colors, radius, shadows, sizes, space, tones } from '@/theme';
 import Button from './Button';
@@ -11,26 +9,22 @@ import SlideIn from './SlideIn';
 import Text from './Text';
 
 const LOOKS = {
-  success: { tone: 'green', icon: 'checkmark', staysMs: 3 * SECOND },
-  info: { tone: 'blue', icon: 'information', staysMs: 4 * SECOND },
-  error: { tone: 'red', icon: 'alert', staysMs: 6 * SECOND },
+  success: { tone: 'green', icon: 'checkmark' },
+  info: { tone: 'blue', icon: 'information' },
+  error: { tone: 'red', icon: 'alert' },
 } as const;
 
-export default function ToastCard({ toast }: { toast: Toast }): ReactNode {
-  const { top } = useSafeAreaInsets();
-  const { tone, icon, staysMs } = LOOKS[toast.tone];
+interface Props {
+  toast: Toast;
+  style?: StyleProp<ViewStyle>;
+}
+
+export default function ToastCard({ toast, style }: Props): ReactNode {
+  const { tone, icon } = LOOKS[toast.tone];
   const { action } = toast;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(dismissToast, staysMs);
-    return () => clearTimeout(timer);
-  }, [toast, staysMs]);
-
   return (
-    // Under the header, so that Back and the header's actions stay within reach.
-    <View style={[styles.lane, { top: top + sizes.touch + space.xl }]}>
-      <SlideIn from={-space.lg} style={[styles.card, { borderColor: tones[tone].fill }]}>
+    <View style={[styles.lane, style]}>
+      <SlideIn from={space.sm} style={[styles.card, { borderColor: tones[tone].fill }]}>
         <IconDisc icon={icon} tone={tone} size={sizes.disc.small} />
         <Text role="alert" variant="label" weight="semibold" style={styles.text}>
           {toast.text}
@@ -54,9 +48,8 @@ export default function ToastCard({ toast }: { toast: Toast }): ReactNode {
 
 const styles = StyleSheet.create({
   lane: {
-    position: 'absolute',
-    left: space.md,
-    right: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
