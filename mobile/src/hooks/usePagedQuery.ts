@@ -11,7 +11,7 @@ export interface PagedQuery<Item, Reply = unknown> extends Query<Reply> {
   loadMore: () => void;
 }
 
-type ItemOf<R extends Route> = RouteReply<R> extends Page<infer Item> ? Item : never;
+export type ItemOf<R extends Route> = RouteReply<R> extends Page<infer Item> ? Item : never;
 
 /** As `useQuery`, for a route that replies with `pageOf`. */
 export function usePagedQuery<R extends Route>(

@@ -1,7 +1,6 @@
 import { peopleRoutes, type RosterClass } from '@campus/contract/groups';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import SearchList from '@/components/ui/SearchList';
-import { useSearch } from '@/hooks/useSearch';
 import { plural } from '@/lib/plural';
 
 export const describeClass = ({ studentCount, unclaimed, ownerName }: RosterClass): string =>
@@ -13,19 +12,17 @@ interface Props {
 
 /** The roster's classes, by name. */
 export default function ClassList({ renderClass }: Props): ReactNode {
-  const [typed, setTyped] = useState('');
   return (
     <SearchList
       label="Search classes"
-      typed={typed}
-      onType={setTyped}
-      query={useSearch(peopleRoutes.classes, typed)}
+      route={peopleRoutes.classes}
       renderRow={renderClass}
       empty={{
         icon: 'school',
-        title: typed ? 'No class by that name' : 'The roster has no classes yet',
+        title: 'The roster has no classes yet',
         message: 'A class comes from the roster, or from creating a class group.',
       }}
+      noMatch="No class by that name"
     />
   );
 }

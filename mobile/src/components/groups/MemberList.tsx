@@ -1,7 +1,6 @@
 import { groupRoutes, type GroupMember } from '@campus/contract/groups';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import SearchList from '@/components/ui/SearchList';
-import { useSearch } from '@/hooks/useSearch';
 import MemberRow from './MemberRow';
 
 interface Props {
@@ -11,20 +10,19 @@ interface Props {
 }
 
 export default function MemberList({ groupId, pressable, onPress }: Props): ReactNode {
-  const [typed, setTyped] = useState('');
   return (
     <SearchList
       label="Search members"
-      typed={typed}
-      onType={setTyped}
-      query={useSearch(groupRoutes.members, typed, { id: groupId })}
+      route={groupRoutes.members}
+      params={{ id: groupId }}
       renderRow={member => (
         <MemberRow
           member={member}
           onPress={pressable(member) ? () => onPress(member) : undefined}
         />
       )}
-      empty={{ icon: 'people', title: typed ? 'No member by that name' : 'No members yet' }}
+      empty={{ icon: 'people', title: 'No members yet' }}
+      noMatch="No member by that name"
     />
   );
 }

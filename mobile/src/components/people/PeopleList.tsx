@@ -1,7 +1,6 @@
 import { peopleRoutes, type ListedPerson } from '@campus/contract/groups';
 import type { MemberRole } from '@campus/contract/people';
-import { useState, type ReactNode } from 'react';
-import { useSearch } from '@/hooks/useSearch';
+import type { ReactNode } from 'react';
 import { useSession } from '@/store/session.store';
 import SearchList from '@/components/ui/SearchList';
 
@@ -16,22 +15,20 @@ interface Props {
 /** The school's verified members, by name. */
 export default function PeopleList({ renderPerson, withoutMe, role, header }: Props): ReactNode {
   const myId = useSession(state => state.account?.id);
-  const [typed, setTyped] = useState('');
-  const query = useSearch(peopleRoutes.search, typed, undefined, { role });
-  const items = withoutMe ? query.items.filter(person => person.id !== myId) : query.items;
   return (
     <SearchList
       label="Search by name"
-      typed={typed}
-      onType={setTyped}
-      query={{ ...query, items }}
+      route={peopleRoutes.search}
+      filters={{ role }}
+      omit={withoutMe ? person => person.id === myId : undefined}
       header={header}
       renderRow={renderPerson}
       empty={{
         icon: 'people',
-        title: typed ? 'Nobody by that name' : 'Nobody else is here yet',
+        title: 'Nobody else is here yet',
         message: 'People appear once they have verified with your school.',
       }}
+      noMatch="Nobody by that name"
     />
   );
 }

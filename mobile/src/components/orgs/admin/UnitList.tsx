@@ -1,8 +1,7 @@
 import { orgRoutes } from '@campus/contract/orgs';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import SearchList from '@/components/ui/SearchList';
 import Row from '@/components/ui/Row';
-import { useSearch } from '@/hooks/useSearch';
 import { plural } from '@/lib/plural';
 
 interface Props {
@@ -11,13 +10,10 @@ interface Props {
 }
 
 export default function UnitList({ header, onPick }: Props): ReactNode {
-  const [typed, setTyped] = useState('');
   return (
     <SearchList
       label="Search roster units"
-      typed={typed}
-      onType={setTyped}
-      query={useSearch(orgRoutes.units, typed)}
+      route={orgRoutes.units}
       header={header}
       renderRow={({ id, name, people }) => (
         <Row
@@ -29,9 +25,10 @@ export default function UnitList({ header, onPick }: Props): ReactNode {
       )}
       empty={{
         icon: 'business',
-        title: typed ? 'No unit by that name' : 'No roster units yet',
+        title: 'No roster units yet',
         message: 'Units come from the organisations that an imported roster names.',
       }}
+      noMatch="No unit by that name"
     />
   );
 }
