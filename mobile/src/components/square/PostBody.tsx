@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { Linking, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { toastError } from '@/store/feedback.store';
+import { openWebLink } from '@/components/ui/web-links';
 import { sizes } from '@/theme';
 import { postPage } from './post-page';
 
@@ -11,8 +11,9 @@ const REPORT_HEIGHT = `new ResizeObserver(() =>
 ).observe(document.body); true;`;
 
 function openOutside({ url }: { url: string }): boolean {
-  if (/^(https?|mailto):/i.test(url)) Linking.openURL(url).catch(toastError);
-  return url === 'about:blank';
+  const isOwnPage = url === 'about:blank';
+  if (!isOwnPage) openWebLink(url, { mail: true });
+  return isOwnPage;
 }
 
 export default function PostBody({ html }: { html: string }): ReactNode {

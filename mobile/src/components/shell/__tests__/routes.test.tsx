@@ -1,6 +1,7 @@
 // The whole app under its real router, so that what only works in a browser fails here.
 import { accountRoutes, type Account } from '@campus/contract/accounts';
 import { conversationRoutes } from '@campus/contract/conversations';
+import { message } from '@testing/conversations';
 import { member, serve } from '@testing/render';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useLinkingURL } from 'expo-linking';
@@ -27,19 +28,7 @@ jest.mock('@/services/messaging/socket-io', () => ({
 
 const APP = './src/app';
 const admin = { ...member, profile: { ...member.profile, role: 'staff', isAdmin: true } } as const;
-const hello = {
-  id: '00000000-0000-4000-8000-0000000000a1',
-  conversationId: GROUP_ID,
-  seq: 1,
-  revision: 1,
-  kind: 'chat',
-  senderId: 'omar',
-  senderName: 'Omar Aziz',
-  senderRole: 'student',
-  body: 'Hello',
-  tracked: false,
-  sentAt: Date.now(),
-};
+const hello = message({ conversationId: GROUP_ID });
 
 async function launch(initialUrl: string, account?: Account) {
   serve(accountRoutes.signIn, { token: 'test-token', user: member });
