@@ -96,6 +96,13 @@ export function patchQuery<R extends Route>(
   }
 }
 
+/** Drops a cached reply, as if the server had just refused it with `error`. */
+export function refuseQuery(route: Route, input: RequestParts, error: ApiError): void {
+  const key = queryKey(route, input);
+  loads.delete(key);
+  update(key, { error, replies: undefined });
+}
+
 /** Drops the entries used longest ago, and returns the first replies of the rest, latest first. */
 function trim(): [string, unknown][] {
   const watched = new Set([...watchers].map(({ key }) => key));

@@ -7,9 +7,10 @@ import {
   type NewPost,
   type PostSummary,
 } from '@campus/contract/square';
+import { ApiError, isNotFound } from '@/lib/api-error';
 import type { LocalImage } from '@/lib/local-image';
 import { confirm, toast } from './feedback.store';
-import { patchQuery } from './query.store';
+import { patchQuery, refuseQuery } from './query.store';
 import { write } from './writes.store';
 
 const POST_LISTS = [routes.feed, routes.orgPosts, routes.myPosts];
@@ -22,6 +23,23 @@ const without =
     ...page,
     items: page.items.filter(item => item.id !== id),
   });
+
+/** Removes a post that is gone from all that the device holds, on screen or not. */
+export function forgetPost(id: string): void {
+  const gone = new ApiError(404, { message: 'This post is no longer here.' });
+  for (const route of [routes.post, routes.comments]) refuseQuery(route, { params: { id } }, gone);
+  for (const list of [...POST_LISTS, routes.reviewQueue]) patchQuery(list, without(id));
+}
+
+/** Awaits a write to a post, whose refusal may be the first news that the post is gone. */
+async function toPost<Result>(id: string, writing: Promise<Result>): Promise<Result> {
+  try {
+    return await writing;
+  } catch (error) {
+    if (isNotFound(error)) forgetPost(id);
+    throw error;
+  }
+}
 
 /** Returns the post, unless it has to wait for the network. */
 export async function submitPost(
@@ -47,10 +65,13 @@ export async function toggleLike({ id, liked, likeCount }: PostSummary): Promise
   }
   show({ liked: !liked, likeCount: likeCount + (liked ? -1 : 1) });
   try {
-    await write(
-      routes.like,
-      { params: { id }, body: { liked: !liked } },
-      { label: 'Like', refresh: [routes.post] }
+    await toPost(
+      id,
+      write(
+        routes.like,
+        { params: { id }, body: { liked: !liked } },
+        { label: 'Like', refresh: [routes.post] }
+      )
     );
   } catch (error) {
     show({ liked, likeCount });
@@ -69,36 +90,37 @@ const askToDelete = (thing: string): Promise<boolean> =>
 /** Returns whether the member agreed. */
 export async function deletePost(id: string): Promise<boolean> {
   if (!(await askToDelete('post'))) return false;
-  await write(
-    routes.deletePost,
-    { params: { id } },
-    { label: 'Deleting a post', refresh: POST_LISTS }
+  await toPost(
+    id,
+    write(routes.deletePost, { params: { id } }, { label: 'Deleting a post', refresh: POST_LISTS })
   );
-  for (const list of POST_LISTS) patchQuery(list, without(id));
+  forgetPost(id);
   return true;
 }
 
 export async function reportPost(id: string, reason: string): Promise<void> {
-  const { queued } = await write(
-    routes.report,
-    { params: { id }, body: { reason } },
-    { label: 'Report', text: reason, refresh: ALL_POSTS }
+  const { queued } = await toPost(
+    id,
+    write(
+      routes.report,
+      { params: { id }, body: { reason } },
+      { label: 'Report', text: reason, refresh: ALL_POSTS }
+    )
   );
   if (!queued) toast('Reported. The school will review it.');
 }
 
 export async function approvePost(id: string): Promise<void> {
-  await write(
-    routes.approvePost,
-    { params: { id } },
-    { label: 'Approving a post', refresh: ALL_POSTS }
+  await toPost(
+    id,
+    write(routes.approvePost, { params: { id } }, { label: 'Approving a post', refresh: ALL_POSTS })
   );
   patchQuery(routes.reviewQueue, without(id));
 }
 
 export async function takeDownPost(id: string, reason: string): Promise<void> {
   const options = { label: 'Taking down a post', text: reason, refresh: ALL_POSTS };
-  await write(routes.takeDownPost, { params: { id }, body: { reason } }, options);
+  await toPost(id, write(routes.takeDownPost, { params: { id }, body: { reason } }, options));
   patchQuery(routes.reviewQueue, without(id));
 }
 
@@ -112,10 +134,13 @@ export async function setModeration(moderationOn: boolean): Promise<void> {
 }
 
 export const addComment = (id: string, body: NewComment): Promise<unknown> =>
-  write(
-    routes.addComment,
-    { params: { id }, body },
-    { label: 'Comment', text: body.body, refresh: ALL_COMMENTS }
+  toPost(
+    id,
+    write(
+      routes.addComment,
+      { params: { id }, body },
+      { label: 'Comment', text: body.body, refresh: ALL_COMMENTS }
+    )
   );
 
 export async function deleteComment(id: string): Promise<void> {

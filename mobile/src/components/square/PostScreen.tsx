@@ -1,12 +1,14 @@
 import { squareRoutes } from '@campus/contract/square';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import Header from '@/components/ui/Header';
 import PagedList from '@/components/ui/PagedList';
 import QueryView from '@/components/ui/QueryView';
 import Screen from '@/components/ui/Screen';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useQuery } from '@/hooks/useQuery';
+import { isNotFound } from '@/lib/api-error';
+import { forgetPost } from '@/store/square.store';
 import CommentCard from './CommentCard';
 import CommentComposer from './CommentComposer';
 import PostArticle from './PostArticle';
@@ -18,6 +20,10 @@ export default function PostScreen(): ReactNode {
   const comments = usePagedQuery(squareRoutes.comments, { params: { id }, query: {} });
   const post = query.data?.post;
   const isOpen = post?.status === 'published';
+  const isGone = isNotFound(query.error);
+  useEffect(() => {
+    if (isGone) forgetPost(id);
+  }, [isGone, id]);
   async function refresh(): Promise<void> {
     await Promise.all([query.refresh(), comments.refresh()]);
   }

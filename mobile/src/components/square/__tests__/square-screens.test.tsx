@@ -1,11 +1,13 @@
 import { orgRoutes } from '@campus/contract/orgs';
 import { squareRoutes, type Post } from '@campus/contract/square';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { refusal, renderScreen, serve } from '@testing/render';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
+import { load, useQueries } from '@/store/query.store';
 import ComposeScreen from '../compose/ComposeScreen';
 import PostBody from '../PostBody';
+import PostScreen from '../PostScreen';
 import SquareScreen from '../SquareScreen';
 
 const post: Post = {
@@ -44,6 +46,57 @@ test('the feed opens a post, and takes back a like that is refused', async () =>
   expect(screen.getByLabelText('Like, 2 likes')).toBeTruthy();
 });
 
+describe('a post that is gone leaves the cache', () => {
+  const cached = () => JSON.stringify(useQueries.getState());
+  const comment = {
+    id: 'c1',
+    postId: 'p1',
+    author: post.author,
+    body: 'Try the desk',
+    status: 'visible',
+    createdAt: 1,
+    isAnswer: false,
+  };
+
+  async function openPost() {
+    serve(squareRoutes.feed, { items: [post], nextCursor: null });
+    serve(squareRoutes.post, { post: { ...post, canDelete: true } });
+    serve(squareRoutes.comments, { items: [comment], nextCursor: null });
+    const opened = await renderScreen(<PostScreen />, { params: { id: 'p1' } });
+    await act(() => load(squareRoutes.feed));
+    await screen.findByText('Try the desk');
+    return opened;
+  }
+
+  test.each(['online', 'offline'])('when I delete it %s', async network => {
+    await openPost();
+    if (network === 'online') serve(squareRoutes.deletePost, {});
+    press('Post options');
+    press(/^Delete/);
+    await screen.findByText('Delete this post?');
+    press('Delete');
+    await waitFor(() => expect(router.back).toHaveBeenCalled());
+    expect(cached()).not.toMatch(/Lost keys|Try the desk/);
+  });
+
+  test('when the server no longer finds it', async () => {
+    await openPost();
+    serve(squareRoutes.post, refusal(404, 'No such post.'));
+    await act(() => load(squareRoutes.post, { params: { id: 'p1' } }));
+    expect(screen.getByText('Not found')).toBeTruthy();
+    expect(cached()).not.toMatch(/Lost keys|Try the desk/);
+  });
+
+  test('when a like in the feed finds it missing', async () => {
+    (await openPost()).unmount();
+    serve(squareRoutes.like, refusal(404, 'No such post.'));
+    await renderScreen(<SquareScreen />, { account: null });
+    press('Like, 2 likes');
+    await screen.findByText('No such post.');
+    expect(cached()).not.toMatch(/Lost keys|Try the desk/);
+  });
+});
+
 test('Compose formats the selection, and keeps the draft after a refusal', async () => {
   serve(squareRoutes.moderation, { moderationOn: true });
   serve(orgRoutes.mine, { items: [], nextCursor: null });
@@ -70,13 +123,19 @@ test('Compose formats the selection, and keeps the draft after a refusal', async
   });
 });
 
-test("a post's WebView forbids scripts, and sends only web links outside", () => {
+test("a post's WebView forbids scripts, and sends only web and mail links outside", () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   render(<PostBody html="<p>Hello</p>" />);
   const { source, onShouldStartLoadWithRequest: mayLoad } = screen.root.props;
 
   expect(source.html).toContain("default-src 'none'");
-  const urls = ['about:blank', 'https://edu.example/', 'javascript:x()', 'intent://x'];
-  expect(urls.map(url => mayLoad({ url }))).toEqual([true, false, false, false]);
-  expect(openURL.mock.calls).toEqual([['https://edu.example/']]);
+  const urls = [
+    'about:blank',
+    'https://edu.example/',
+    'mailto:a@edu.example',
+    'javascript:x()',
+    'intent://x',
+  ];
+  expect(urls.map(url => mayLoad({ url }))).toEqual([true, false, false, false, false]);
+  expect(openURL.mock.calls).toEqual([['https://edu.example/'], ['mailto:a@edu.example']]);
 });
