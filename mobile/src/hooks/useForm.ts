@@ -6,7 +6,7 @@ import { useFormDraft } from './useFormDraft';
 /** Messages by field name. A nested field is under its path, `event.place`, and under `event`. */
 export type FormErrors = Record<string, string | undefined>;
 
-export interface FormOptions<Values> {
+interface FormOptions<Values> {
   /** A name under which what is typed is stored until it has been submitted. */
   draft?: string;
   /** Builds what the schema checks, when that is not the values as they are. */

@@ -13,11 +13,11 @@ import { ApiError } from '../lib/api-error';
 /** A browser's file, or a phone's description of one. */
 export type FilePart = Blob | { uri: string; name: string; type: string };
 
-export type CallInput<R extends Route> = RouteInput<R> &
+type CallInput<R extends Route> = RouteInput<R> &
   (R extends { file: object } ? { file: FilePart } : unknown);
 
 /** The input may be left out when the route takes none. */
-export type CallArguments<R extends Route> =
+type CallArguments<R extends Route> =
   object extends CallInput<R> ? [input?: CallInput<R>] : [input: CallInput<R>];
 
 export type Call = <R extends Route>(

@@ -21,7 +21,7 @@ export interface QueuedWrite {
   failure?: string;
 }
 
-export interface WriteQueueParts {
+interface WriteQueueParts {
   send: (write: QueuedWrite, input: RequestParts) => Promise<unknown>;
   upload: (uri: string) => Promise<string>;
   load: () => Promise<QueuedWrite[]>;

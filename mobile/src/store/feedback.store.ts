@@ -2,7 +2,7 @@
 import { create } from 'zustand';
 import { messageOf } from '@/lib/api-error';
 
-export type ToastTone = 'success' | 'info' | 'error';
+type ToastTone = 'success' | 'info' | 'error';
 
 export interface Toast {
   text: string;

@@ -10,7 +10,7 @@ import { readReply, send, type Endpoint, type RequestParts } from '@/services/cr
 import { readSavedReplies, saveReplies } from '@/services/saved-replies.service';
 import { onSession, useSession } from './session.store';
 
-export interface QueryEntry {
+interface QueryEntry {
   /** One reply, or one for each page that has been loaded. */
   replies?: unknown[];
   error?: ApiError;

@@ -12,14 +12,14 @@ import { onTokenChangedElsewhere, readToken, saveToken } from '@/services/token.
 import { onResume } from './connection.store';
 
 /** `renewed` is a new token for the same account: nothing is wiped, and a start follows. */
-export type EndReason = 'expired' | 'signed-out' | 'renewed';
+type EndReason = 'expired' | 'signed-out' | 'renewed';
 
 export interface MemberSession {
   accountId: string;
   token: string;
 }
 
-export interface SessionListener {
+interface SessionListener {
   /** Only a verified account starts a session. */
   start?: (session: MemberSession) => unknown;
   /** Storage is wiped once this resolves. */

@@ -14,7 +14,7 @@ import { toast } from './feedback.store';
 import { invalidate } from './query.store';
 import { onSession, refreshAccount } from './session.store';
 
-export interface WriteOptions {
+interface WriteOptions {
   /** What it is, such as "Comment". */
   label: string;
   /** What was typed, shown again if the write is refused after waiting. */

@@ -13,7 +13,7 @@ interface Props {
   onClose: () => void;
 }
 
-export const canRemove = ({ can }: Group, { groupRole }: GroupMember): boolean =>
+const canRemove = ({ can }: Group, { groupRole }: GroupMember): boolean =>
   groupRole !== 'owner' && (groupRole === 'admin' ? can.changeAdmins : can.changeMembers);
 
 /** Whether the menu would offer anything. */

@@ -1,7 +1,7 @@
 import type { GroupType } from '@campus/contract/conversations';
 import { plural } from '@/lib/plural';
 
-export const GROUP_LABELS: Record<GroupType, string> = {
+const GROUP_LABELS: Record<GroupType, string> = {
   class: 'Class group',
   office: 'Office group',
   course: 'Course group',

@@ -5,7 +5,7 @@ import CheckRow from './CheckRow';
 import Chip from './Chip';
 import Labelled, { type LabelProps } from './Labelled';
 
-export interface Choice<Value> {
+interface Choice<Value> {
   value: Value;
   label: string;
   description?: string;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeProps } from 'react-native';
 import { typography, weights, type TextVariant } from '@/theme';
 
-export interface TextProps extends NativeProps {
+interface TextProps extends NativeProps {
   variant?: TextVariant;
   color?: string;
   weight?: keyof typeof weights;

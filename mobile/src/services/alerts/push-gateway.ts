@@ -8,7 +8,7 @@ const alertTarget = z.object({
   /** Notices, tracked messages and reminders, which have a switch and a channel of their own. */
   important: z.boolean(),
 });
-export type AlertTarget = z.infer<typeof alertTarget>;
+type AlertTarget = z.infer<typeof alertTarget>;
 
 export const pushItem = z.object({
   userId: z.string(),
@@ -45,7 +45,7 @@ export interface Tray {
   onTap(handler: (item: PushItem) => void): () => void;
 }
 
-export interface LocalPushGateway extends PushGateway {
+interface LocalPushGateway extends PushGateway {
   /** Takes an item as if it had been pushed to this device. */
   inject(item: PushItem): void;
 }

@@ -8,7 +8,7 @@ import type { Transport } from './ports';
 import type { ConversationEvent } from './replica';
 
 /** The event that the change amounts to, or else the revision that a sync must reach to show it. */
-export type Accepted = { event: ConversationEvent } | { revision: number };
+type Accepted = { event: ConversationEvent } | { revision: number };
 
 export async function requestChange(
   { conversationId, change }: PendingChange,

@@ -23,7 +23,7 @@ export type LiveEvent = {
   [Name in ServerEventName]: { name: Name; data: ServerEvent<Name> };
 }[ServerEventName];
 
-export interface ConnectionListener {
+interface ConnectionListener {
   onChange(): void;
   onEvent(event: LiveEvent): void;
   /** A newer server sent something that this version cannot read. */

@@ -14,7 +14,7 @@ const GAVE_UP = 'It could not be sent within 24 hours.';
 /** An ack can overtake the messages just before it. This long after, a gap is a real one. */
 const ACK_GRACE_MS = 250;
 
-export type NewOutboxItem = Pick<
+type NewOutboxItem = Pick<
   OutboxItem,
   'conversationId' | 'kind' | 'body' | 'tracked' | 'pin' | 'imageUri'
 >;

@@ -36,7 +36,7 @@ export interface ImageFiles {
   evict(url: string): void;
 }
 
-export interface EngineListener {
+interface EngineListener {
   /** The server refused a change for good. */
   onRefusal(message: string): void;
   onUnauthorised(): void;

@@ -7,7 +7,7 @@ import type { MessagingState, Thread } from './types';
 /** Arrivals this close together are drawn as one. */
 const BATCH_MS = 60;
 
-export interface StateSource {
+interface StateSource {
   thread(conversationId: string, earlier: Thread | undefined): Thread | undefined;
   status(): Omit<MessagingState, 'threads'>;
   serverNow(): number;

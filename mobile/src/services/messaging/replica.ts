@@ -16,7 +16,7 @@ export interface CachedConversation {
   messages: readonly Message[];
 }
 
-export interface ReplicaListener {
+interface ReplicaListener {
   /** It changed, arrived or left. */
   onChange(conversationId: string): void;
   onMessage(message: Message): void;

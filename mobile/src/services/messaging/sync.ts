@@ -9,7 +9,7 @@ import { Alarm } from './timers';
 /** Long enough for a burst of reasons to share one request. */
 const SOON_MS = 50;
 
-export interface SyncListener {
+interface SyncListener {
   /** Called as a request leaves. What it returns is called once the reply is applied. */
   onRequest(): (reply: SyncReply) => void;
   onFailure(): void;

@@ -1,6 +1,6 @@
 import { find } from 'linkifyjs';
 
-export interface TextPart {
+interface TextPart {
   text: string;
   /** Present if this part is a web link. */
   href?: string;

@@ -2,7 +2,7 @@
 import type * as z from 'zod';
 import type { AccountStorage, Area } from './account-storage';
 
-export interface Queued {
+interface Queued {
   id: string;
   conversationId: string;
   order: number;

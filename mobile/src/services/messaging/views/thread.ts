@@ -7,7 +7,7 @@ import { conversationRights } from './rights';
 import { rowOf } from './rows';
 import { newestPinOf, shelfOf } from './shelf';
 
-export interface ThreadSource {
+interface ThreadSource {
   cached: CachedConversation;
   changes: Change[];
   outbox: OutboxItem[];

@@ -15,7 +15,7 @@ export interface Said {
   dismissedBy: Set<string>;
 }
 
-export interface Seat {
+interface Seat {
   joinedAt: number;
   position: number;
   muted: boolean;
