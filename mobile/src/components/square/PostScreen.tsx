@@ -1,6 +1,6 @@
 import { squareRoutes } from '@campus/contract/square';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import Header from '@/components/ui/Header';
 import PagedList from '@/components/ui/PagedList';
 import QueryView from '@/components/ui/QueryView';
@@ -20,7 +20,9 @@ export default function PostScreen(): ReactNode {
   const comments = usePagedQuery(squareRoutes.comments, { params: { id }, query: {} });
   const post = query.data?.post;
   const isOpen = post?.status === 'published';
-  const isGone = isNotFound(query.error);
+  // An error from an earlier visit proves nothing: a hidden post can be restored.
+  const [earlierError] = useState(query.error);
+  const isGone = query.error !== earlierError && isNotFound(query.error);
   useEffect(() => {
     if (isGone) forgetPost(id);
   }, [isGone, id]);

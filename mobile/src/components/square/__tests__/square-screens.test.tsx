@@ -5,6 +5,7 @@ import { refusal, renderScreen, serve } from '@testing/render';
 import { router } from 'expo-router';
 import { Linking } from 'react-native';
 import { load, useQueries } from '@/store/query.store';
+import { forgetPost } from '@/store/square.store';
 import ComposeScreen from '../compose/ComposeScreen';
 import PostBody from '../PostBody';
 import PostScreen from '../PostScreen';
@@ -85,6 +86,14 @@ describe('a post that is gone leaves the cache', () => {
     await act(() => load(squareRoutes.post, { params: { id: 'p1' } }));
     expect(screen.getByText('Not found')).toBeTruthy();
     expect(cached()).not.toMatch(/Lost keys|Try the desk/);
+  });
+
+  test('and opens again if it turns out to be there', async () => {
+    (await openPost()).unmount();
+    forgetPost('p1');
+    await renderScreen(<PostScreen />, { account: null, params: { id: 'p1' } });
+    expect(screen.queryByText('Not found')).toBeNull();
+    expect(screen.getByText('Lost keys')).toBeTruthy();
   });
 
   test('when a like in the feed finds it missing', async () => {
