@@ -25,7 +25,7 @@ export default function NewPasswordStep({ email, onRestart }: Props): ReactNode 
   return (
     <AuthCard
       title="Check your e-mail"
-      intro={`If ${email} has an account, a code is on its way. Once you have verified, it goes to your school address.`}
+      intro={`If ${email} has an account, a code is on its way. If you are a verified member, look in your school mailbox.`}
     >
       <Field {...codeField} {...form.field('code')} />
       <Field
