@@ -1,6 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { colors, fieldBox, noFocusRing, sizes, space, typography } from '@/theme';
+import { colors, fieldBox, fieldInput, sizes, space } from '@/theme';
 import Labelled, { type LabelProps } from './Labelled';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -59,15 +59,7 @@ export default function Field({
 const styles = StyleSheet.create({
   invalid: { borderColor: colors.red },
   focused: { borderColor: colors.brand },
-  input: {
-    ...typography.input,
-    ...noFocusRing,
-    flex: 1,
-    minWidth: 0,
-    alignSelf: 'stretch',
-    paddingHorizontal: 0,
-    paddingVertical: space.md,
-  },
+  input: { ...fieldInput, paddingHorizontal: 0, paddingVertical: space.md },
   multiline: { minHeight: sizes.field * 2, textAlignVertical: 'top' },
   reveal: {
     minWidth: sizes.touch,

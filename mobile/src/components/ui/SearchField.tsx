@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { colors, fieldBox, noFocusRing, sizes, typography } from '@/theme';
+import { colors, fieldBox, fieldInput, sizes } from '@/theme';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
@@ -44,12 +44,5 @@ export default function SearchField({ label, ...rest }: Props): ReactNode {
 const styles = StyleSheet.create({
   box: { ...fieldBox, minHeight: sizes.button, paddingRight: 0, borderColor: colors.line },
   focused: { borderColor: colors.brand },
-  input: {
-    ...typography.input,
-    ...noFocusRing,
-    flex: 1,
-    minWidth: 0,
-    alignSelf: 'stretch',
-    padding: 0,
-  },
+  input: { ...fieldInput, padding: 0 },
 });
