@@ -15,7 +15,7 @@ import { inSavingOrder } from './save-order';
 export interface ApplyOptions {
   /** Owns the new classes and organisations. By default, the longest-standing school admin. */
   ownerId?: string;
-  /** A rest after each write, in which another process gets its turn. */
+  /** A rest after each write, so that waiting sends need not share a commit with the next. */
   pauseMs?: number;
   onProgress?(done: number, total: number): void;
 }
@@ -31,7 +31,7 @@ export function describeProblems({ count, examples }: Tally): string {
 export async function applyPlan(
   ctx: Context,
   { schoolId, preview, newClasses, toSave, toRestore, toSuspend }: ImportPlan,
-  { ownerId, pauseMs, onProgress }: ApplyOptions = {}
+  { ownerId, pauseMs = 2, onProgress }: ApplyOptions = {}
 ): Promise<void> {
   if (preview.problems.count) throw invalid(describeProblems(preview.problems));
   const steps = [preview.newOrgs, newClasses, toSave, toRestore, toSuspend];
@@ -54,7 +54,7 @@ export async function applyPlan(
       size = Math.max(MIN_BATCH, Math.min(fitting, MAX_BATCH));
       done += batch.length;
       onProgress?.(done, total);
-      if (pauseMs) await sleep(pauseMs);
+      await sleep(pauseMs);
     }
   }
 
