@@ -4,10 +4,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { accountRoutes } from '@campus/contract/accounts';
 import { groupRoutes } from '@campus/contract/groups';
 import { messageRoutes } from '@campus/contract/messages';
+import { resourceRoutes } from '@campus/contract/resources';
 import { systemRoutes } from '@campus/contract/system';
 import pg from 'pg';
-import { expect, test as base } from 'vitest';
+import { expect, onTestFinished, test as base } from 'vitest';
 import { transportFor } from '@/services/messaging/__tests__/support/campus';
+import { CHECK_EVERY_MS } from '../../server/src/jobs/scheduler';
+import { item, openSite, rss } from '../../server/src/resources/__tests__/support';
 import { startCampus } from '../../server/src/testing/campus';
 import { eventually } from '../../server/src/testing/eventually';
 import { createDatabase, startPostgres } from '../../server/src/testing/postgres';
@@ -80,6 +83,26 @@ test('nodes share rate limits, and know who is connected to the other', async ({
   await live.waitFor('conversation:changed');
   await campus.mailbox.take(absent.email);
   expect(campus.mailbox.mails).toEqual([]);
+});
+
+test('a timed job runs on one node only', async ({ cluster }) => {
+  const admin = await cluster.campus.addMember('Admin', { role: 'staff', isAdmin: true });
+  const site = await openSite();
+  onTestFinished(site.close);
+  const [a, b] = await cluster.startNodes({ FEEDS_ALLOW_PRIVATE: 'true' });
+  const bothHaveChecked = sleep(CHECK_EVERY_MS + 2000);
+  site.pages['/rss'] = rss([item('Old', 'old')]);
+  const body = { id: randomUUID(), source: 'Province', url: `${site.url}/rss` };
+  await cluster.via(a, admin).call(resourceRoutes.addFeed, { body });
+  site.pages['/rss'] = rss([item('New', 'new')]);
+  site.visits.length = 0;
+
+  await bothHaveChecked;
+
+  await expect
+    .poll(async () => (await cluster.via(b, admin).call(resourceRoutes.list)).items)
+    .toHaveLength(2);
+  expect(site.visits).toEqual(['/rss']);
 });
 
 test('when one node is killed, its members carry on through the other', async ({ cluster }) => {

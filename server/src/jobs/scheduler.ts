@@ -8,7 +8,7 @@ export interface Job {
   run(ctx: Context): Promise<unknown>;
 }
 
-const CHECK_EVERY_MS = 30 * SECOND;
+export const CHECK_EVERY_MS = 30 * SECOND;
 
 async function claim(ctx: Context, { name, everyMs }: Job): Promise<boolean> {
   const claimed = await ctx.write(({ db, now }) =>
