@@ -20,9 +20,10 @@ export async function serveWebApp(app: FastifyInstance, webDir: string | undefin
     });
   }
   app.setNotFoundHandler((request, reply) => {
-    if (webDir && request.method === 'GET' && !NOT_A_SCREEN.test(request.url)) {
-      return reply.sendFile('index.html');
+    if (!webDir || request.method !== 'GET' || NOT_A_SCREEN.test(request.url)) {
+      throw new Refusal(404, 'There is no such route. See /api/openapi.json.');
     }
-    throw new Refusal(404, 'There is no such route. See /api/openapi.json.');
+    // Returned, it would be awaited, which adds one listener more than Node allows in silence.
+    void reply.sendFile('index.html');
   });
 }
