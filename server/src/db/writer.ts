@@ -35,6 +35,7 @@ export interface Writer {
 }
 
 interface Waiting {
+  goesFirst: boolean;
   work(tx: Tx): Promise<unknown>;
   resolve(result: unknown): void;
   reject(error: unknown): void;
@@ -131,6 +132,7 @@ export function createWriter(parts: {
   async function drain(): Promise<void> {
     while (waiting.length || pollDue) {
       await nextTurn();
+      waiting.sort((a, b) => Number(b.goesFirst) - Number(a.goesFirst));
       const batch = waiting.splice(0, MAX_WRITES_PER_COMMIT);
       pollDue = false;
       try {
@@ -150,16 +152,16 @@ export function createWriter(parts: {
   }
 
   const enqueue =
-    (place: 'push' | 'unshift'): Writer['write'] =>
+    (goesFirst: boolean): Writer['write'] =>
     work =>
       new Promise((resolve, reject) => {
-        waiting[place]({ work, resolve, reject });
+        waiting.push({ goesFirst, work, resolve, reject });
         draining ??= drain();
       });
 
   return {
-    write: enqueue('push'),
-    writeFirst: enqueue('unshift'),
+    write: enqueue(false),
+    writeFirst: enqueue(true),
     async followChanges(deliver) {
       follower = { revision: await currentRevision(db), deliver };
       poller = setInterval(poll, POLL_MS);

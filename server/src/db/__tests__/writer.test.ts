@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect } from 'vitest';
 import { test } from '../../testing/test';
 
@@ -32,4 +33,22 @@ test('a write that fails leaves nothing behind and does not harm those committed
     { name: 'c' },
   ]);
   expect(effects).toEqual(['a', 'c']);
+});
+
+test('a send that arrives during a commit goes ahead of what that commit leaves', async ({
+  campus,
+}) => {
+  const { write, writeFirst } = campus.ctx;
+  const order = [];
+  const note = name => async () => order.push(name);
+
+  await Promise.all([
+    write(async () => {
+      void writeFirst(note('send'));
+      await sleep(50);
+    }),
+    ...['second', 'third', 'fourth'].map(name => write(note(name))),
+  ]);
+
+  expect(order).toEqual(['second', 'send', 'third', 'fourth']);
 });
