@@ -41,12 +41,15 @@ export function requireManager(
   throw forbidden(`Only ${who} can ${action}.`);
 }
 
+export const findMessage = (db: Db, messageId: string): Promise<MessageRow | undefined> =>
+  selectMessages(db).where('messages.id', '=', messageId).executeTakeFirst();
+
 export async function requireMessage(
   db: Db,
   member: Member,
   messageId: string
 ): Promise<{ message: MessageRow; membership: Membership }> {
-  const message = await selectMessages(db).where('messages.id', '=', messageId).executeTakeFirst();
+  const message = await findMessage(db, messageId);
   const membership = message && (await findMembership(db, member, message.conversationId));
   if (!membership) throw notFound('message');
   return { message, membership };

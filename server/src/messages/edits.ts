@@ -20,16 +20,16 @@ export async function editMessage(
   return { ...message, ...changed };
 }
 
-/** For what one member alone sees. */
-export async function setMark(
+/** For what each of these members alone sees. */
+export async function setMarks(
   { db, revision }: Tx,
-  userId: string,
+  userIds: string[],
   { conversationId, seq }: MessageRow,
   values: Pick<Insertable<Tables['marks']>, 'seenAt' | 'kept' | 'dismissed'>
 ): Promise<void> {
   await db
     .insertInto('marks')
-    .values({ ...values, userId, conversationId, seq })
+    .values(userIds.map(userId => ({ ...values, userId, conversationId, seq })))
     .onConflict(conflict =>
       conflict.columns(['userId', 'conversationId', 'seq']).doUpdateSet(values)
     )
@@ -38,6 +38,6 @@ export async function setMark(
     .updateTable('members')
     .set({ revision })
     .where('conversationId', '=', conversationId)
-    .where('userId', '=', userId)
+    .where('userId', 'in', userIds)
     .execute();
 }

@@ -5,7 +5,7 @@ import { flag } from '../db/values';
 import type { Tx } from '../db/writer';
 import { invalid } from '../http/refusal';
 import { requireManager, requireMessage } from './access';
-import { editMessage, setMark } from './edits';
+import { editMessage, setMarks } from './edits';
 import { isPinned, type MessageRow } from './message-rows';
 import { findMark, hasSeen } from './seen';
 
@@ -69,7 +69,7 @@ export async function dismissPin(tx: Tx, member: Member, messageId: string): Pro
   if (!hasSeen(member.id, message, membership, mark?.seenAt)) {
     throw invalid('Open this pin before you dismiss it.');
   }
-  await setMark(tx, member.id, message, { dismissed: 1 });
+  await setMarks(tx, [member.id], message, { dismissed: 1 });
   return announceChange(tx, message, [member.id]);
 }
 
@@ -84,6 +84,6 @@ export async function keepForSelf(
     throw invalid('You can pin only a notice or a tracked message for yourself.');
   }
   if (kept) requireUndeleted(message);
-  await setMark(tx, member.id, message, { kept: flag(kept) });
+  await setMarks(tx, [member.id], message, { kept: flag(kept) });
   return announceChange(tx, message, [member.id]);
 }

@@ -1,15 +1,17 @@
 // Seeing a message, and who has seen a tracked one.
 import type { Committed, ReadDetail } from '@campus/contract/messages';
+import type { Nullable } from 'kysely';
 import type { Member } from '../accounts/sessions';
+import { inBatches } from '../db/batches';
 import type { Db } from '../db/schema';
 import type { Tx } from '../db/writer';
 import { countHeldPlaces } from '../groups/held-places';
-import { invalid } from '../http/refusal';
-import { requireManager, requireMessage } from './access';
-import { editMessage, setMark } from './edits';
+import { invalid, notFound } from '../http/refusal';
+import { findMessage, requireManager, requireMessage } from './access';
+import { editMessage, setMarks } from './edits';
 import { managerIdsOf } from './membership';
 import { isPinned, toMessage, type MessageRow } from './message-rows';
-import { findMark } from './seen';
+import type { Mark } from './seen';
 
 /** Who follows a tracked message's count: the owner and admins, and its sender if still a member. */
 export async function watcherIdsOf(
@@ -25,7 +27,7 @@ export async function watcherIdsOf(
   return [...(await managerIdsOf(db, conversationId)), ...(sender ? [sender.userId] : [])];
 }
 
-async function countReceipt(tx: Tx, message: MessageRow): Promise<void> {
+async function countReceipts(tx: Tx, message: MessageRow): Promise<void> {
   const { id: messageId, conversationId, seq, recipientCount: total } = message;
   const { read } = await tx.db
     .selectFrom('marks')
@@ -43,20 +45,58 @@ async function countReceipt(tx: Tx, message: MessageRow): Promise<void> {
   });
 }
 
-export async function markSeen(tx: Tx, member: Member, messageId: string): Promise<Committed> {
-  const { revision } = tx;
-  const { message } = await requireMessage(tx.db, member, messageId);
-  const isWatched = message.kind === 'app' || message.tracked || isPinned(message, tx.now);
-  if (!isWatched || message.deletedAt || message.senderId === member.id) return { revision };
-  const mark = await findMark(tx.db, member.id, message);
-  if (mark?.seenAt) return { revision };
-
-  await setMark(tx, member.id, message, { seenAt: tx.now });
-  const payload = { messageId, conversationId: message.conversationId, seq: message.seq, revision };
-  tx.announce({ type: 'toUsers', userIds: [member.id], event: 'message:seen', payload });
-  if (mark?.recipient) await countReceipt(tx, message);
-  return { revision };
+interface Sighting {
+  member: Member;
+  messageId: string;
 }
+
+type Reader = { userId: string } & Nullable<Mark>;
+
+/** Those of `userIds` who are members of the message's conversation. */
+const readersAmong = (
+  db: Db,
+  { conversationId, seq }: MessageRow,
+  userIds: string[]
+): Promise<Reader[]> =>
+  db
+    .selectFrom('members')
+    .leftJoin('marks', join =>
+      join
+        .onRef('marks.userId', '=', 'members.userId')
+        .on('marks.conversationId', '=', conversationId)
+        .on('seq', '=', seq)
+    )
+    .select(['members.userId', 'seenAt', 'recipient'])
+    .where('members.conversationId', '=', conversationId)
+    .where('members.userId', 'in', userIds)
+    .execute();
+
+async function storeSeen(tx: Tx, message: MessageRow, readers: Reader[]): Promise<void> {
+  const { id: messageId, conversationId, seq, senderId } = message;
+  const isWatched = message.kind === 'app' || message.tracked || isPinned(message, tx.now);
+  const newReaders = readers.filter(({ userId, seenAt }) => !seenAt && userId !== senderId);
+  if (!isWatched || message.deletedAt || !newReaders.length) return;
+
+  const userIds = newReaders.map(({ userId }) => userId);
+  await setMarks(tx, userIds, message, { seenAt: tx.now });
+  const payload = { messageId, conversationId, seq, revision: tx.revision };
+  tx.announce({ type: 'toUsers', userIds, event: 'message:seen', payload });
+  if (newReaders.some(({ recipient }) => recipient)) await countReceipts(tx, message);
+}
+
+/** A whole class reads a notice at once, so those who saw the same message share a write. */
+export const markSeen = inBatches<Sighting, Committed>({
+  queue: 'write',
+  keyOf: ({ messageId }) => messageId,
+  async store(tx, sightings) {
+    const userIds = sightings.map(({ member }) => member.id);
+    const message = await findMessage(tx.db, sightings[0]!.messageId);
+    const readers = message ? await readersAmong(tx.db, message, userIds) : [];
+    if (message) await storeSeen(tx, message, readers);
+    const allowed = new Set(readers.map(({ userId }) => userId));
+    return userIds.map(id => (allowed.has(id) ? { revision: tx.revision } : notFound('message')));
+  },
+});
 
 export async function requireWatchedMessage(
   db: Db,

@@ -10,13 +10,15 @@ import { readHistory, readOwnMessages, readTrackedAndPinned } from './history';
 import { readInbox } from './inbox';
 import { countAudience } from './membership';
 import { dismissPin, keepForSelf, pinForEveryone, unpinForEveryone } from './pins';
-import { configureConversation, moveReadPosition } from './preferences';
+import { moveReadPosition } from './positions';
+import { configureConversation } from './preferences';
 import { markSeen, readDetailOf } from './receipts';
 import { sendReminder } from './reminders';
 import { sendMessage } from './send';
 import { readSync } from './sync';
 
-function serveConversations(serve: Serve, { db, write, snapshot, clock }: Context): void {
+function serveConversations(serve: Serve, ctx: Context): void {
+  const { db, write, snapshot, clock } = ctx;
   serve(conversationRoutes.list, ({ member }) =>
     snapshot(state => readInbox(state, { userId: member.id, since: 0 }, clock.now()))
   );
@@ -38,7 +40,7 @@ function serveConversations(serve: Serve, { db, write, snapshot, clock }: Contex
     readTrackedAndPinned(db, member, params.id, query.cursor, clock.now())
   );
   serve(conversationRoutes.markRead, ({ member, params, body }) =>
-    write(tx => moveReadPosition(tx, member, params.id, body.seq))
+    moveReadPosition(ctx, { member, conversationId: params.id, seq: body.seq })
   );
   serve(conversationRoutes.configure, ({ member, params, body }) =>
     write(tx => configureConversation(tx, member, params.id, body))
@@ -62,7 +64,7 @@ export function serveMessages(serve: Serve, ctx: Context): void {
     message: await sendReminder(ctx, member, params.id),
   }));
   serve(messageRoutes.markSeen, ({ member, params }) =>
-    write(tx => markSeen(tx, member, params.id))
+    markSeen(ctx, { member, messageId: params.id })
   );
   serve(messageRoutes.pin, ({ member, params, body }) =>
     write(tx => pinForEveryone(tx, member, params.id, body.until))

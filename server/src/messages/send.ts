@@ -1,42 +1,19 @@
 // The rules for a member's send. Sends that wait for the same commit are checked and stored as a set.
 import type { Message, OutgoingMessage } from '@campus/contract/messages';
-import { sql } from 'kysely';
 import type { Member } from '../accounts/sessions';
 import type { Context } from '../context';
-import type { Db } from '../db/schema';
+import { inBatches } from '../db/batches';
 import { flag } from '../db/values';
 import type { Tx } from '../db/writer';
 import { forbidden, invalid, notFound, Refusal } from '../http/refusal';
 import { attachUploads } from '../uploads/uses';
-import { requireManager, type Membership } from './access';
+import { requireManager } from './access';
 import { appendMessages, type NewMessage } from './append';
-import { selectMessages, toMessage, type Sender } from './message-rows';
+import { selectMessages, toMessage } from './message-rows';
 import { pinEnd } from './pins';
+import { readStandings, type MemberRequest, type Standing } from './standings';
 
-const MAX_SENDS_PER_WRITE = 400;
-
-interface Send {
-  member: Member;
-  outgoing: OutgoingMessage;
-}
-type Standing = Pick<Membership, 'kind' | 'role'> & Sender;
-
-const standingKey = (conversationId: string, userId: string): string => conversationId + userId;
-
-async function readStandings(db: Db, sends: Send[]): Promise<Map<string, Standing>> {
-  const pairs = sends.map(
-    ({ member, outgoing }) => sql`(${outgoing.conversationId}, ${member.id})`
-  );
-  const { rows } = await sql<Standing & { conversationId: string; userId: string }>`
-    with sends (conversation, sender) as (values ${sql.join(pairs)})
-    select m."conversationId", m."userId", m.role, c.kind, c.title as "conversationTitle",
-      u."displayName", u.role as "senderRole", u."avatarUrl"
-    from sends
-    join members m on m."conversationId" = sends.conversation and m."userId" = sends.sender
-    join conversations c on c.id = m."conversationId"
-    join users u on u.id = m."userId" and u.status = 'verified'`.execute(db);
-  return new Map(rows.map(row => [standingKey(row.conversationId, row.userId), row]));
-}
+type Send = MemberRequest & { outgoing: OutgoingMessage };
 
 async function prepare(
   tx: Tx,
@@ -78,15 +55,15 @@ async function storeSends(tx: Tx, sends: Send[]): Promise<(Message | Refusal)[]>
   const ids = sends.map(send => send.outgoing.id);
   const earlier = await selectMessages(tx.db).where('messages.id', 'in', ids).execute();
   const stored = new Map(earlier.map(row => [row.id, toMessage(row)]));
-  const standings = await readStandings(tx.db, sends);
+  const standingOf = await readStandings(tx.db, sends);
   const accepted = new Map<string, NewMessage>();
   const refusals = new Map<Send, Refusal>();
 
   for (const send of sends) {
-    const { id, conversationId } = send.outgoing;
+    const { id } = send.outgoing;
     if (stored.has(id) || accepted.has(id)) continue;
     try {
-      const standing = standings.get(standingKey(conversationId, send.member.id));
+      const standing = standingOf(send);
       if (!standing) throw notFound('conversation');
       accepted.set(id, await prepare(tx, send, standing));
     } catch (error) {
@@ -101,33 +78,14 @@ async function storeSends(tx: Tx, sends: Send[]): Promise<(Message | Refusal)[]>
   return sends.map(send => {
     const message = stored.get(send.outgoing.id);
     const isOwn =
-      message?.senderId === send.member.id &&
-      message.conversationId === send.outgoing.conversationId;
+      message?.senderId === send.member.id && message.conversationId === send.conversationId;
     return (
       refusals.get(send) ?? (isOwn ? message : new Refusal(409, 'Another message has that id.'))
     );
   });
 }
 
-interface Batch {
-  sends: Send[];
-  open: boolean;
-  results: Promise<(Message | Refusal)[]>;
-}
-const batches = new WeakMap<Context, Batch>();
-
-function openBatch(ctx: Context): Batch {
-  const current = batches.get(ctx);
-  if (current?.open && current.sends.length < MAX_SENDS_PER_WRITE) return current;
-  const close = (): void => void (batch.open = false);
-  const batch: Batch = {
-    sends: [],
-    open: true,
-    results: ctx.writeFirst(tx => (close(), storeSends(tx, batch.sends))).finally(close),
-  };
-  batches.set(ctx, batch);
-  return batch;
-}
+const storeSend = inBatches({ queue: 'writeFirst', store: storeSends });
 
 /** Resolves once the message is on disk. Repeating one's own id returns the stored message. */
 export async function sendMessage(
@@ -139,9 +97,5 @@ export async function sendMessage(
     { what: 'messages', max: ctx.settings.SEND_RATE_LIMIT, perMinutes: 1 },
     member.id
   );
-  const batch = openBatch(ctx);
-  const index = batch.sends.push({ member, outgoing }) - 1;
-  const result = (await batch.results)[index];
-  if (!result || result instanceof Refusal) throw result;
-  return result;
+  return storeSend(ctx, { member, conversationId: outgoing.conversationId, outgoing });
 }

@@ -13,7 +13,7 @@ import type { Context } from '../context';
 import { asRefusal } from '../http/errors';
 import type { RateLimit } from '../http/rate-limits';
 import { Refusal } from '../http/refusal';
-import { moveReadPosition } from '../messages/preferences';
+import { moveReadPosition } from '../messages/positions';
 import { markSeen } from '../messages/receipts';
 import { sendReminder } from '../messages/reminders';
 import { sendMessage } from '../messages/send';
@@ -41,12 +41,12 @@ const handlers: Record<ClientEventName, Handler> = {
   async 'message:read'(ctx, { member }, payload) {
     const { messageId } = clientEvents['message:read'].parse(payload);
     await ctx.limits.consume(READS, member.id);
-    return ctx.write(tx => markSeen(tx, member, messageId));
+    return markSeen(ctx, { member, messageId });
   },
   async 'conversation:read'(ctx, { member }, payload) {
     const { conversationId, seq } = clientEvents['conversation:read'].parse(payload);
     await ctx.limits.consume(READS, member.id);
-    return ctx.write(tx => moveReadPosition(tx, member, conversationId, seq));
+    return moveReadPosition(ctx, { member, conversationId, seq });
   },
   async 'reminder:send'(ctx, { member }, payload) {
     return sendReminder(ctx, member, clientEvents['reminder:send'].parse(payload).messageId);
