@@ -1,6 +1,7 @@
 // Every write goes through here. Writes run one at a time across all nodes, so a rule can check
 // and then act without a race, and those that arrive together share one sync to disk.
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { partition, remove } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
 import type { Clock } from '../context';
@@ -46,7 +47,6 @@ interface Outcome {
   settle(): void;
 }
 
-const MAX_WRITES_PER_COMMIT = 200;
 /** On SQLite a commit holds the event loop, so what has not run by then waits for the next. */
 const COMMIT_BUDGET_MS = 15;
 const POLL_MS = 500;
@@ -58,7 +58,7 @@ export function createWriter(parts: {
   cluster: Cluster;
 }): Writer {
   const { db, clock, log, cluster } = parts;
-  const waiting: Waiting[] = [];
+  let waiting: Waiting[] = [];
   let follower: { revision: number; deliver(changes: Change[]): void } | undefined;
   let poller: NodeJS.Timeout | undefined;
   let pollDue = false;
@@ -92,6 +92,21 @@ export function createWriter(parts: {
     }
   }
 
+  /** Moves what finds no time from `batch` back to the queue. */
+  async function attemptInTime(trx: Db, batch: Waiting[], previous: number): Promise<Outcome[]> {
+    const outcomes = new Map<Waiting, Outcome>();
+    const deadline = performance.now() + COMMIT_BUDGET_MS;
+    for (const writes of partition(batch, write => write.goesFirst)) {
+      // One of each kind always runs, so that a flood of either cannot starve the other.
+      for (const write of writes) {
+        outcomes.set(write, await attempt(trx, write, previous + outcomes.size + 1));
+        if (performance.now() > deadline) break;
+      }
+    }
+    waiting = [...remove(batch, write => !outcomes.has(write)), ...waiting];
+    return [...outcomes.values()];
+  }
+
   async function catchUp(source: Db, revision: number): Promise<void> {
     if (!follower || follower.revision === revision) return;
     const changes = await readJournal(source, follower.revision, revision);
@@ -108,14 +123,7 @@ export function createWriter(parts: {
         .executeTakeFirstOrThrow();
       const previous = revision - batch.length;
       await catchUp(trx, previous);
-      const outcomes: Outcome[] = [];
-      const deadline = performance.now() + COMMIT_BUDGET_MS;
-      for (const write of batch) {
-        outcomes.push(await attempt(trx, write, previous + outcomes.length + 1));
-        // At least two run, so that a steady stream of `writeFirst` starves nobody.
-        if (outcomes.length > 1 && performance.now() > deadline) break;
-      }
-      waiting.unshift(...batch.splice(outcomes.length));
+      const outcomes = await attemptInTime(trx, batch, previous);
       const changes = outcomes.flatMap(outcome => outcome.changes);
       if (changes.length) await appendToJournal(trx, { revision, createdAt: clock.now() }, changes);
       return { outcomes, changes, revision };
@@ -132,8 +140,7 @@ export function createWriter(parts: {
   async function drain(): Promise<void> {
     while (waiting.length || pollDue) {
       await nextTurn();
-      waiting.sort((a, b) => Number(b.goesFirst) - Number(a.goesFirst));
-      const batch = waiting.splice(0, MAX_WRITES_PER_COMMIT);
+      const batch = waiting.splice(0);
       pollDue = false;
       try {
         await (batch.length ? commit(batch) : catchUp(db, await currentRevision(db)));

@@ -50,5 +50,18 @@ test('a send that arrives during a commit goes ahead of what that commit leaves'
     ...['second', 'third', 'fourth'].map(name => write(note(name))),
   ]);
 
-  expect(order).toEqual(['second', 'send', 'third', 'fourth']);
+  expect(order).toEqual(['send', 'second', 'third', 'fourth']);
+});
+
+test('sends that fill every commit still leave room for one other write', async ({ campus }) => {
+  const { write, writeFirst } = campus.ctx;
+  const order = [];
+  const slowly = name => () => sleep(50, order.push(name));
+
+  await Promise.all([
+    write(slowly('other')),
+    ...['send 1', 'send 2', 'send 3'].map(name => writeFirst(slowly(name))),
+  ]);
+
+  expect(order).toEqual(['send 1', 'other', 'send 2', 'send 3']);
 });
