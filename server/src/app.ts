@@ -14,7 +14,7 @@ import { features } from './features';
 import { createServe } from './http/api';
 import { hangUpOnceAnswered } from './http/draining';
 import { asRefusal, MAX_JSON_BYTES } from './http/errors';
-import { createTurnstile } from './http/turnstile';
+import { createTurnstile, queueRequests } from './http/turnstile';
 import { serveWebApp } from './http/web-app';
 import { attachSockets } from './realtime/sockets';
 
@@ -79,7 +79,7 @@ export async function buildApp(ctx: Context, webDir?: string): Promise<FastifyIn
   });
 
   const awaitTurn = createTurnstile();
-  app.addHook('onRequest', () => awaitTurn());
+  queueRequests(app, awaitTurn);
 
   const serve = createServe(app, ctx);
   serve(systemRoutes.openApi, async () => app.swagger());

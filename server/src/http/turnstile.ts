@@ -1,6 +1,8 @@
 // SQLite answers without yielding, so requests that arrive together would run as one long task, and
 // chat would wait for the last of them. Here they go in order, a few milliseconds' worth at a time.
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { systemRoutes } from '@campus/contract/system';
+import type { FastifyInstance } from 'fastify';
 
 /** Resolves when it is the caller's turn. */
 export type Turnstile = () => Promise<void>;
@@ -32,4 +34,14 @@ export function createTurnstile(): Turnstile {
       waiting.push(resolve);
       if (!turning) void turn();
     });
+}
+
+export function queueRequests(app: FastifyInstance, awaitTurn: Turnstile): void {
+  app.addHook('onRequest', async (request, reply) => {
+    // A load balancer must not take a busy node for a dead one.
+    if (request.routeOptions.url === `/api${systemRoutes.health.path}`) return;
+    await awaitTurn();
+    // Clients that give up ask again, so serving them too would keep a long queue long.
+    if (request.method === 'GET' && request.socket.destroyed) reply.hijack();
+  });
 }

@@ -35,6 +35,7 @@ export async function attachSockets(
 
   io.use(async (socket, next) => {
     await awaitTurn();
+    if (socket.conn.readyState !== 'open') return next(new Error('The client has left.'));
     try {
       const accessChanges = hub.accessChanges();
       const session = await requireSession(ctx, socket.handshake.auth.token);
