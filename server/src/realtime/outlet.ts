@@ -102,8 +102,8 @@ export function createOutlet(): Outlet {
       flush(socket);
     },
     async finish() {
-      do await nextTurn();
-      while (unsent.size);
+      await nextTurn();
+      for (const socket of unsent.keys()) flush(socket);
     },
   };
 }
