@@ -22,6 +22,8 @@ export interface ApplyOptions {
 
 const WRITE_TARGET_MS = 35;
 const [MIN_BATCH, MAX_BATCH] = [20, 800];
+/** These cost next to nothing until one has an account, so the last write's time says little. */
+const MAX_STANDINGS = 100;
 
 export function describeProblems({ count, examples }: Tally): string {
   const more = count > examples.length ? [`And ${count - examples.length} more.`] : [];
@@ -41,7 +43,8 @@ export async function applyPlan(
   /** Sizes each write by how long the last one took. */
   async function inShortWrites<Item>(
     items: Item[],
-    work: (tx: Tx, batch: Item[]) => Promise<void>
+    work: (tx: Tx, batch: Item[]) => Promise<void>,
+    maxSize = MAX_BATCH
   ): Promise<void> {
     for (let start = 0, size = MIN_BATCH; start < items.length;) {
       const batch = items.slice(start, (start += size));
@@ -51,7 +54,7 @@ export async function applyPlan(
         return performance.now() - began;
       });
       const fitting = Math.round(size * Math.min(1.5, WRITE_TARGET_MS / tookMs));
-      size = Math.max(MIN_BATCH, Math.min(fitting, MAX_BATCH));
+      size = Math.max(MIN_BATCH, Math.min(fitting, maxSize));
       done += batch.length;
       onProgress?.(done, total);
       await sleep(pauseMs);
@@ -73,8 +76,12 @@ export async function applyPlan(
   await inShortWrites(await inSavingOrder(toSave), (tx, listings) =>
     saveListings(tx, catalogue, listings)
   );
-  await inShortWrites(toRestore, (tx, ids) => restoreEntries(tx, schoolId, ids));
-  await inShortWrites(toSuspend, (tx, ids) => suspendEntries(tx, schoolId, ids, 'left'));
+  await inShortWrites(toRestore, (tx, ids) => restoreEntries(tx, schoolId, ids), MAX_STANDINGS);
+  await inShortWrites(
+    toSuspend,
+    (tx, ids) => suspendEntries(tx, schoolId, ids, 'left'),
+    MAX_STANDINGS
+  );
 }
 
 export async function importRoster(
