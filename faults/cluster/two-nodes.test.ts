@@ -85,6 +85,23 @@ test('nodes share rate limits, and know who is connected to the other', async ({
   expect(campus.mailbox.mails).toEqual([]);
 });
 
+test('nodes share rate limits again once Redis is back', async ({ cluster }) => {
+  const { members, group } = await addGroupOf(cluster.campus, 60);
+  const [a, b] = await cluster.startNodes({ SEND_RATE_LIMIT: '1' });
+  async function sendThroughBoth() {
+    const member = members.pop();
+    await cluster.via(a, member).send(group, 'first');
+    const second = { params: { id: group }, body: { id: randomUUID(), body: 'second' } };
+    return (await cluster.via(b, member).attempt(messageRoutes.send, second)).status;
+  }
+
+  await cluster.redis.stop();
+  expect(await sendThroughBoth()).toBe(200);
+  await cluster.redis.start();
+
+  await expect.poll(sendThroughBoth, { interval: 600 }).toBe(429);
+});
+
 test('a timed job runs on one node only', async ({ cluster }) => {
   const admin = await cluster.campus.addMember('Admin', { role: 'staff', isAdmin: true });
   const site = await openSite();
@@ -105,20 +122,26 @@ test('a timed job runs on one node only', async ({ cluster }) => {
   expect(site.visits).toEqual(['/rss']);
 });
 
-test('when one node is killed, its members carry on through the other', async ({ cluster }) => {
-  const group = await addGroupOf(cluster.campus, 4);
-  const [a, b] = await cluster.startNodes();
-  const chatter = await startChatter([a.url, b.url], group);
-  await chatter.progress();
+test.for([
+  ['SIGKILL', null],
+  ['SIGTERM', 0],
+])(
+  'after %s to one node, its members carry on through the other',
+  async ([signal, exitCode], { cluster }) => {
+    const group = await addGroupOf(cluster.campus, 4);
+    const [a, b] = await cluster.startNodes();
+    const chatter = await startChatter([a.url, b.url], group);
+    await chatter.progress();
 
-  await a.stop('SIGKILL');
-  // As a load balancer would.
-  for (const { device, member } of chatter.talkers)
-    device.network.server = transportFor(b, member.token);
+    expect(await a.stop(signal)).toBe(exitCode);
+    // As a load balancer would.
+    for (const { device, member } of chatter.talkers)
+      device.network.server = transportFor(b, member.token);
 
-  await chatter.progress();
-  await chatter.expectNothingLost();
-});
+    await chatter.progress();
+    await chatter.expectNothingLost();
+  }
+);
 
 test('a node that hangs in a write holds up the other only for a while', async ({ cluster }) => {
   const group = await addGroupOf(cluster.campus, 4);

@@ -123,15 +123,21 @@ test('a send overtakes a waiting read mark, and nothing overtakes a send', async
   expect(await Promise.all([earlier, sent, later])).toMatchObject(Array(3).fill({ ok: true }));
 });
 
-test('a socket that piles up large events behind a waiting one is closed', async ({ campus }) => {
-  const ann = await campus.addMember('Ann');
-  const conversationId = await campus.addGroup('Notes', ann, []);
-  const live = await ann.connect();
-  const release = await holdWrites(campus);
+test.for([
+  [40, 900_000],
+  [2000, 1],
+])(
+  'a socket that piles up %i events of %i bytes behind a waiting one is closed',
+  async ([count, bytes], { campus }) => {
+    const ann = await campus.addMember('Ann');
+    const conversationId = await campus.addGroup('Notes', ann, []);
+    const live = await ann.connect();
+    const release = await holdWrites(campus);
 
-  live.socket.emit('message:send', { id: crypto.randomUUID(), conversationId, body: 'First' });
-  for (let n = 0; n < 40; n++) live.socket.emit('message:send', { body: 'x'.repeat(900_000) });
+    live.socket.emit('message:send', { id: crypto.randomUUID(), conversationId, body: 'First' });
+    for (let n = 0; n < count; n++) live.socket.emit('message:send', { body: 'x'.repeat(bytes) });
 
-  await expect.poll(() => live.socket.connected).toBe(false);
-  release();
-});
+    await expect.poll(() => live.socket.connected).toBe(false);
+    release();
+  }
+);
