@@ -11,7 +11,7 @@ import { Command, InvalidArgumentError, Option } from 'commander';
 import { listSchools, type School } from '../accounts/schools';
 import type { Context } from '../context';
 import { nameKeyOf } from '../orgs/create';
-import { applyPlan, describeProblems } from '../roster/import';
+import { applyPlan, describeProblems, type Pace } from '../roster/import';
 import { planImport } from '../roster/plan';
 import { OperatorError } from '../settings';
 import { printable, printPreview, progressPrinter } from './roster-report';
@@ -28,8 +28,9 @@ interface ImportOptions {
   yes?: boolean;
 }
 
-// A running server writes in these pauses. If it finds SQLite locked, it looks again within 25 ms.
-const PAUSE_MS = 27;
+// A running server writes in the pauses. While SQLite is locked, it looks again every 25 ms at most,
+// and less often after 128 ms.
+const BESIDE_A_SERVER: Pace = { writeMs: 65, pauseMs: 27 };
 
 function addKind(typed: string, kinds: Kinds = new Map()): Kinds {
   const kind = ORG_KINDS.find(known => typed.toLowerCase().endsWith(`=${known}`));
@@ -90,7 +91,7 @@ async function importFile(file: string, options: ImportOptions): Promise<void> {
     if (options.preview || !(await isAgreed(options, plan.toSuspend.length))) {
       return console.log('Nothing was imported.');
     }
-    await applyPlan(ctx, plan, { pauseMs: PAUSE_MS, onProgress: progressPrinter() });
+    await applyPlan(ctx, plan, { pace: BESIDE_A_SERVER, onProgress: progressPrinter() });
     console.log('The roster is imported.');
   });
 }

@@ -12,15 +12,21 @@ import { planImport, type ImportPlan, type PlanOptions } from './plan';
 import { saveListings } from './save';
 import { inSavingOrder } from './save-order';
 
+export interface Pace {
+  /** How long each write should take. */
+  writeMs: number;
+  /** A rest after each write, so that waiting sends need not share a commit with the next. */
+  pauseMs: number;
+}
+
 export interface ApplyOptions {
   /** Owns the new classes and organisations. By default, the longest-standing school admin. */
   ownerId?: string;
-  /** A rest after each write, so that waiting sends need not share a commit with the next. */
-  pauseMs?: number;
+  pace?: Pace;
   onProgress?(done: number, total: number): void;
 }
 
-const WRITE_TARGET_MS = 35;
+const INSIDE_THE_SERVER: Pace = { writeMs: 35, pauseMs: 2 };
 const [MIN_BATCH, MAX_BATCH] = [20, 800];
 /** These cost next to nothing until one has an account, so the last write's time says little. */
 const MAX_STANDINGS = 100;
@@ -33,7 +39,7 @@ export function describeProblems({ count, examples }: Tally): string {
 export async function applyPlan(
   ctx: Context,
   { schoolId, preview, newClasses, toSave, toRestore, toSuspend }: ImportPlan,
-  { ownerId, pauseMs = 2, onProgress }: ApplyOptions = {}
+  { ownerId, pace = INSIDE_THE_SERVER, onProgress }: ApplyOptions = {}
 ): Promise<void> {
   if (preview.problems.count) throw invalid(describeProblems(preview.problems));
   const steps = [preview.newOrgs, newClasses, toSave, toRestore, toSuspend];
@@ -53,11 +59,11 @@ export async function applyPlan(
         await work(tx, batch);
         return performance.now() - began;
       });
-      const fitting = Math.round(size * Math.min(1.5, WRITE_TARGET_MS / tookMs));
+      const fitting = Math.round(size * Math.min(1.5, pace.writeMs / tookMs));
       size = Math.max(MIN_BATCH, Math.min(fitting, maxSize));
       done += batch.length;
       onProgress?.(done, total);
-      await sleep(pauseMs);
+      await sleep(pace.pauseMs);
     }
   }
 
