@@ -55,10 +55,11 @@ export async function updateMember(
   tx.announce({ type: 'changed', conversationId, revision, userIds: [userId] });
 }
 
+// Not `not exists`: for that, PostgreSQL may read every suspended member again for each group.
 const activeMembers = sql<number>`(
   select count(*) from members
   where members."conversationId" = conversations.id
-    and not exists (select 1 from users where users.id = members."userId" and status = 'suspended')
+    and (select 1 from users where users.id = members."userId" and status = 'suspended') is null
 )`;
 
 async function recountGroups(tx: Tx, conversationIds: string[]): Promise<void> {
