@@ -1,8 +1,10 @@
+import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { conversationRoutes } from '@campus/contract/conversations';
 import { uploadRoutes } from '@campus/contract/uploads';
 import sharp from 'sharp';
-import { expect } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { runCommand } from '../server/src/testing/command';
 import { test } from '../server/src/testing/test';
 import { addGroupOf, startChatter } from './support/chatter';
@@ -41,6 +43,35 @@ test('a backup of a running server restores with its images, and devices start a
   expect((await sharp(image.body).metadata()).width).toBe(9);
 });
 
+test('a backup copied over a crashed server is refused until the old WAL is gone', async ({
+  campus,
+}) => {
+  const { DATA_DIR } = campus.env;
+  const {
+    group,
+    members: [ann],
+  } = await addGroupOf(campus, 2);
+  const folder = await mkdtemp(path.join(tmpdir(), 'campus-backup-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  await campus.halt();
+  const server = await serve(campus);
+  await ann.send(group, 'in the backup');
+  await runCommand(['backup', folder], campus.env);
+  await ann.send(group, 'after the backup');
+  await server.stop('SIGKILL');
+
+  await cp(folder, DATA_DIR, { recursive: true });
+
+  expect(await runCommand(['serve'], campus.env)).toMatchObject({
+    code: 1,
+    output: expect.stringContaining('campus.db-wal is left from the database that it replaced'),
+  });
+  for (const name of ['campus.db-wal', 'campus.db-shm']) await rm(path.join(DATA_DIR, name));
+  await serve(campus);
+  const { conversations } = await ann.call(conversationRoutes.list);
+  expect(conversations[0].lastMessage.body).toBe('in the backup');
+});
+
 test('a backup never overwrites, and says when there is nothing to copy', async ({ campus }) => {
   const { DATA_DIR } = campus.env;
 
@@ -48,11 +79,14 @@ test('a backup never overwrites, and says when there is nothing to copy', async 
     code: 1,
     output: `campus: ${DATA_DIR} is not empty.\n`,
   });
+  expect((await runCommand(['backup', import.meta.filename], campus.env)).output).toContain(
+    'is a file'
+  );
   const missing = await runCommand(['backup', path.join(DATA_DIR, 'copy')], {
     DATA_DIR: path.join(DATA_DIR, 'none'),
   });
   expect(missing).toMatchObject({
     code: 1,
-    output: expect.stringContaining('There is no database'),
+    output: expect.stringContaining('There is no school in DATA_DIR'),
   });
 });

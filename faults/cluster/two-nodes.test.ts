@@ -12,6 +12,7 @@ import { transportFor } from '@/services/messaging/__tests__/support/campus';
 import { CHECK_EVERY_MS } from '../../server/src/jobs/scheduler';
 import { item, openSite, rss } from '../../server/src/resources/__tests__/support';
 import { startCampus } from '../../server/src/testing/campus';
+import { runCommand } from '../../server/src/testing/command';
 import { eventually } from '../../server/src/testing/eventually';
 import { createDatabase, startPostgres } from '../../server/src/testing/postgres';
 import { addGroupOf, startChatter } from '../support/chatter';
@@ -35,12 +36,18 @@ const test = base.extend({
   },
 });
 
-test('nodes that start together on an empty database migrate it once', async ({ cluster }) => {
-  const nodes = await cluster.startNodes({
-    DATABASE_URL: await createDatabase(cluster.postgres.url),
-  });
+test('processes that start together on an empty database migrate it once', async ({ cluster }) => {
+  const env = { ...cluster.campus.env, DATABASE_URL: await createDatabase(cluster.postgres.url) };
+  const admin = ['--admin-no', 'T1', '--admin-name', 'Ada Admin', '--admin-email'];
 
-  for (const node of nodes) {
+  const added = await Promise.all(
+    ['hill', 'vale'].map(name =>
+      runCommand(['school', 'add', '--name', name, ...admin, `ada@${name}.example`], env)
+    )
+  );
+
+  expect(added).toMatchObject([{ code: 0 }, { code: 0 }]);
+  for (const node of await cluster.startNodes(env)) {
     expect(await cluster.via(node, {}).call(systemRoutes.health)).toEqual({ status: 'ok' });
   }
 });
@@ -97,9 +104,11 @@ test('nodes share rate limits again once Redis is back', async ({ cluster }) => 
 
   await cluster.redis.stop();
   expect(await sendThroughBoth()).toBe(200);
+  await expect.poll(a.output).toContain('Redis is not answering');
   await cluster.redis.start();
 
   await expect.poll(sendThroughBoth, { interval: 600 }).toBe(429);
+  expect(a.output()).toContain('Redis answers again');
 });
 
 test('a timed job runs on one node only', async ({ cluster }) => {

@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import { copyFile, mkdir, readdir, rename } from 'node:fs/promises';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
@@ -6,11 +6,13 @@ import { Command } from 'commander';
 import { sqliteFile } from '../db/sqlite';
 import { OperatorError, readSettings } from '../settings';
 import { uploadsFolder } from '../uploads/folder';
+import { checkSqliteFile } from './existing-data';
 
 async function copyUploads(from: string, to: string): Promise<number> {
   await mkdir(to);
   let copied = 0;
-  for (const name of await readdir(from)) {
+  const entries = await readdir(from, { withFileTypes: true });
+  for (const { name } of entries.filter(entry => !entry.isDirectory())) {
     try {
       await copyFile(path.join(from, name), path.join(to, name));
       copied += 1;
@@ -26,12 +28,14 @@ export const backupCommand = new Command('backup')
   .description('copy a SQLite deployment and its uploads, also while it runs')
   .argument('<folder>', 'a new or empty folder, which can later serve as DATA_DIR')
   .action(async (folder: string) => {
-    const { DATA_DIR, DATABASE_URL } = readSettings(process.env);
+    const settings = readSettings(process.env);
+    const { DATA_DIR, DATABASE_URL } = settings;
     if (DATABASE_URL) {
       throw new OperatorError('Back up PostgreSQL with pg_dump, and then copy DATA_DIR/uploads.');
     }
-    if (!existsSync(sqliteFile(DATA_DIR))) {
-      throw new OperatorError(`There is no database in ${DATA_DIR}. Check DATA_DIR.`);
+    await checkSqliteFile(settings);
+    if (statSync(folder, { throwIfNoEntry: false })?.isFile()) {
+      throw new OperatorError(`${folder} is a file. Name a new or empty folder.`);
     }
     await mkdir(folder, { recursive: true, mode: 0o700 });
     if ((await readdir(folder)).length) throw new OperatorError(`${folder} is not empty.`);

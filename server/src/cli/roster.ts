@@ -14,6 +14,7 @@ import { nameKeyOf } from '../orgs/create';
 import { applyPlan, describeProblems, type Pace } from '../roster/import';
 import { planImport } from '../roster/plan';
 import { OperatorError } from '../settings';
+import { openExisting } from './existing-data';
 import { printable, printPreview, progressPrinter } from './roster-report';
 import { withContext } from './with-context';
 
@@ -45,12 +46,8 @@ async function readBytes(file: string): Promise<Buffer> {
   return readFile(file);
 }
 
-async function findSchool({ db, settings }: Context, wanted?: string): Promise<School> {
+async function findSchool({ db }: Context, wanted?: string): Promise<School> {
   const schools = await listSchools(db);
-  if (!schools.length) {
-    const place = settings.DATABASE_URL ? 'this database' : settings.DATA_DIR;
-    throw new OperatorError(`There is no school in ${place}. Add one with "campus school add".`);
-  }
   const [match, rival] = schools.filter(
     ({ id, name, emailDomain }) =>
       !wanted || [id, nameKeyOf(name), emailDomain].includes(nameKeyOf(wanted))
@@ -73,7 +70,7 @@ async function isAgreed({ yes }: ImportOptions, suspending: number): Promise<boo
 
 async function importFile(file: string, options: ImportOptions): Promise<void> {
   const bytes = await readBytes(file);
-  await withContext(async ctx => {
+  await withContext(openExisting, async ctx => {
     const school = await findSchool(ctx, options.school);
     console.log(`Reading ${file} for ${school.name}`);
     const plan = await planImport(ctx.db, school.id, bytes, {

@@ -21,6 +21,7 @@ export async function runServer(ctx: Context): Promise<string> {
       process.exit(1);
     }, DRAIN_LIMIT_MS);
     await server.stop();
+    ctx.log.info('Stopped');
     process.exit(0);
   }
   for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, stop);

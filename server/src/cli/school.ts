@@ -3,6 +3,7 @@ import { email, text } from '@campus/contract/fields';
 import { Command } from 'commander';
 import * as z from 'zod';
 import { addSchool } from '../accounts/schools';
+import { openContext } from '../context';
 import { databaseKind } from '../demo/database-kind';
 import { OperatorError } from '../settings';
 import { checkedBy } from './checked-option';
@@ -29,7 +30,7 @@ async function add(options: AddOptions): Promise<void> {
     email: options.adminEmail,
   };
   const { name, emailDomain = admin.email.split('@')[1]! } = options;
-  await withContext(async ctx => {
+  await withContext(openContext, async ctx => {
     if ((await databaseKind(ctx.db)) === 'demo') {
       throw new OperatorError('This database holds the demo. Set DATA_DIR to another folder.');
     }

@@ -62,6 +62,7 @@ export function createWriter(parts: {
   let follower: { revision: number; deliver(changes: Change[]): void } | undefined;
   let poller: NodeJS.Timeout | undefined;
   let pollDue = false;
+  let wasFailing = false;
   let draining: Promise<void> | undefined;
 
   async function attempt(trx: Db, write: Waiting, revision: number): Promise<Outcome> {
@@ -129,6 +130,8 @@ export function createWriter(parts: {
       return { outcomes, changes, revision };
     });
     for (const outcome of outcomes) outcome.settle();
+    if (wasFailing) log.info('The database takes writes again');
+    wasFailing = false;
     if (changes.length) cluster.wakeOthers();
     if (!follower) return;
     // Acknowledgements leave first: a notice may have thousands of sockets to reach.
@@ -146,6 +149,7 @@ export function createWriter(parts: {
         await (batch.length ? commit(batch) : catchUp(db, await currentRevision(db)));
       } catch (err) {
         log.error({ err }, 'The database is not taking writes');
+        wasFailing = true;
         const refusal = new Refusal(503, 'The server could not save this. Try again shortly.');
         for (const write of batch) write.reject(refusal);
       }

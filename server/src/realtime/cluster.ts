@@ -30,6 +30,7 @@ export function joinCluster(redisUrl: string | undefined, log: Logger): Cluster 
   let wake = ignore;
 
   redis?.on('error', err => log.warn({ err }, 'Redis is not answering'));
+  redis?.once('error', () => redis.on('ready', () => log.info('Redis answers again')));
   subscriber?.on('error', ignore);
   subscriber?.on('ready', () => {
     subscriber.subscribe(WAKE_CHANNEL, ...[...connectedHere].map(presenceChannel)).catch(ignore);

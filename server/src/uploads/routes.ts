@@ -15,9 +15,11 @@ export function serveUploads(serve: Serve, ctx: Context): void {
     return { url: await storeUpload(ctx, member, file) };
   });
   serve(uploadRoutes.download, async ({ member, params, reply }) => {
-    const allowed = await canReadUpload(ctx.db, member, params.id);
-    const file = allowed && (await open(uploadFile(ctx, params.id)).catch(() => undefined));
-    if (!file) throw notFound('image');
+    if (!(await canReadUpload(ctx.db, member, params.id))) throw notFound('image');
+    const file = await open(uploadFile(ctx, params.id)).catch((err: unknown) => {
+      ctx.log.warn({ err }, 'An image cannot be read from DATA_DIR, which all nodes must share');
+      throw notFound('image');
+    });
     return reply.type('image/jpeg').send(file.createReadStream());
   });
 }

@@ -1,5 +1,8 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
 import { expect } from 'vitest';
 import { runCommand } from '../../testing/command';
+import { createDatabase } from '../../testing/postgres';
 import { test } from '../../testing/test';
 
 test.for([
@@ -19,3 +22,19 @@ test.for([
   expect(output).toMatch(message);
   expect(output).not.toMatch(/\n\s+at /);
 });
+
+test.for([['serve'], ['roster', 'import', import.meta.filename]])(
+  'campus %s refuses a place that holds no school',
+  async (args, { campus }) => {
+    const DATA_DIR = path.join(campus.env.DATA_DIR, 'mistyped');
+    const DATABASE_URL = campus.env.DATABASE_URL && (await createDatabase(campus.env.DATABASE_URL));
+
+    const { code, output } = await runCommand(args, { ...campus.env, DATA_DIR, DATABASE_URL });
+
+    expect(code).toBe(1);
+    expect(output).toContain(
+      `There is no school ${DATABASE_URL ? 'at DATABASE_URL' : `in DATA_DIR (${DATA_DIR})`}`
+    );
+    expect(existsSync(path.join(DATA_DIR, 'campus.db'))).toBe(false);
+  }
+);
