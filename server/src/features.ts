@@ -7,6 +7,7 @@ import type { Context } from './context';
 import { serveGroups } from './groups/routes';
 import type { Serve } from './http/api';
 import type { Job } from './jobs/scheduler';
+import { retryReminderMails } from './messages/reminder-mails';
 import { serveMessages } from './messages/routes';
 import { orgJobs } from './orgs/jobs';
 import { serveOrgs } from './orgs/routes';
@@ -37,6 +38,7 @@ export const jobs: Job[] = [
   pruneJournal,
   dropIdleSessions,
   dropUnusedUploads,
+  retryReminderMails,
   ...accountJobs,
   ...orgJobs,
   ...resourceJobs,

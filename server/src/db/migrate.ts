@@ -8,6 +8,7 @@ import * as square from './migrations/006-square';
 import * as resources from './migrations/007-resources';
 import * as services from './migrations/008-services';
 import * as groups from './migrations/009-groups';
+import * as reminderMails from './migrations/010-reminder-mails';
 import type { Db } from './schema';
 
 const migrations: Record<string, Migration> = {
@@ -20,6 +21,7 @@ const migrations: Record<string, Migration> = {
   '007-resources': resources,
   '008-services': services,
   '009-groups': groups,
+  '010-reminder-mails': reminderMails,
 };
 
 /** Brings the database up to date, in one transaction. Kysely's lock lets nodes start at once. */

@@ -64,6 +64,14 @@ export function createWriter(parts: {
   let pollDue = false;
   let wasFailing = false;
   let draining: Promise<void> | undefined;
+  const effectsUnderWay = new Set<Promise<unknown>>();
+
+  function startEffect(effect: () => Promise<unknown>): void {
+    const underWay = effect()
+      .catch((err: unknown) => log.error({ err }, 'A step after a commit failed'))
+      .finally(() => effectsUnderWay.delete(underWay));
+    effectsUnderWay.add(underWay);
+  }
 
   async function attempt(trx: Db, write: Waiting, revision: number): Promise<Outcome> {
     const changes: Change[] = [];
@@ -79,9 +87,7 @@ export function createWriter(parts: {
       });
       const settle = (): void => {
         write.resolve(result);
-        for (const effect of effects) {
-          effect().catch((err: unknown) => log.error({ err }, 'A step after a commit failed'));
-        }
+        effects.forEach(startEffect);
       };
       return { changes, settle };
     } catch (error) {
@@ -182,6 +188,7 @@ export function createWriter(parts: {
       clearInterval(poller);
       cluster.onWake(() => undefined);
       await draining;
+      await Promise.all(effectsUnderWay);
     },
   };
 }

@@ -1,4 +1,4 @@
-import { createTransport } from 'nodemailer';
+import { createTransport, type NodemailerError } from 'nodemailer';
 import { OperatorError, type Settings } from '../settings';
 
 export interface Mail {
@@ -14,6 +14,12 @@ export interface Mailer {
 }
 
 const TIMEOUT_MS = 10_000;
+
+/** The mail server will never take mail for this address, so there is no use in trying again. */
+export function isAddressRefusal(error: unknown): boolean {
+  const { command, responseCode = 0 } = error as NodemailerError;
+  return command === 'RCPT TO' && responseCode >= 500;
+}
 
 export function createSmtpMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Mailer {
   const from = MAIL_FROM ?? `Campus <campus@${new URL(PUBLIC_URL ?? 'http://localhost').hostname}>`;

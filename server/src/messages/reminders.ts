@@ -3,14 +3,12 @@ import { REMINDER_INTERVAL_MS, type Message } from '@campus/contract/messages';
 import { MINUTE } from '@campus/contract/time';
 import type { Member } from '../accounts/sessions';
 import type { Context } from '../context';
-import { chunksOf } from '../db/values';
 import type { Tx } from '../db/writer';
 import { invalid, Refusal } from '../http/refusal';
 import { editMessage } from './edits';
 import { toMessage, type MessageRow } from './message-rows';
 import { requireWatchedMessage, watcherIdsOf } from './receipts';
-
-const MAILS_AT_ONCE = 5;
+import { queueReminderMails } from './reminder-mails';
 
 function requireRemindable(
   { deletedAt, remindedAt, readCount, recipientCount }: MessageRow,
@@ -51,38 +49,6 @@ async function markUnreadAsReminded(
   return rows.map(row => row.userId);
 }
 
-/** A closed app gets no alert, so those with no open socket get a mail, without the text. */
-async function mailAbsent(ctx: Context, message: MessageRow, userIds: string[]): Promise<void> {
-  const absent = await ctx.cluster.notConnected(userIds);
-  if (!absent.length) return;
-  const people = await ctx.db
-    .selectFrom('users')
-    .select('schoolEmail')
-    .where('id', 'in', absent)
-    .where('status', '=', 'verified')
-    .where('reminderEmails', '=', 1)
-    .execute();
-  const { displayName, conversationTitle } = message;
-  const subject = `Please read a message from ${displayName} in ${conversationTitle}`;
-  const text = [
-    `${displayName} sent a message in ${conversationTitle} that you have not read yet.`,
-    `Open ${ctx.settings.PUBLIC_URL ?? 'the campus app'} to read it.`,
-    'You can turn these e-mails off under Me, Notifications.',
-  ].join('\n\n');
-  for (const addresses of chunksOf(
-    people.flatMap(person => person.schoolEmail ?? []),
-    MAILS_AT_ONCE
-  )) {
-    await Promise.all(
-      addresses.map(to =>
-        ctx.mailer
-          .send({ to, subject, text })
-          .catch((err: unknown) => ctx.log.warn({ err }, 'A reminder mail was not sent'))
-      )
-    );
-  }
-}
-
 export const sendReminder = (ctx: Context, member: Member, messageId: string): Promise<Message> =>
   ctx.write(async tx => {
     const message = await requireWatchedMessage(tx.db, member, messageId, 'send a reminder');
@@ -101,6 +67,6 @@ export const sendReminder = (ctx: Context, member: Member, messageId: string): P
       .select('role')
       .where('id', '=', member.id)
       .executeTakeFirstOrThrow();
-    if (role === 'staff') tx.afterCommit(() => mailAbsent(ctx, message, unread));
+    if (role === 'staff') await queueReminderMails(ctx, tx, message.id, unread);
     return toMessage(reminded);
   });

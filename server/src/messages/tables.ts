@@ -78,6 +78,8 @@ export interface MessageTables {
     dismissed: Generated<Flag>;
     remindedAt: number | null;
   };
+  /** Reminders that may still have to be mailed, and when to try next. */
+  reminder_mails: { messageId: string; userId: string; dueAt: number };
   /** Lets a sync tell a mark from before a restored backup. See `sync-mark.ts`. */
   server_starts: { revision: number; id: string };
 }

@@ -9,8 +9,8 @@ export interface Cluster {
   wakeOthers(): void;
   onWake(listener: () => void): void;
   setConnected(userId: string, connected: boolean): void;
-  /** Those of `userIds` who have no open socket on any node. */
-  notConnected(userIds: string[]): Promise<string[]>;
+  /** Whether the member has an open socket on any node. */
+  isConnected(userId: string): Promise<boolean>;
   leave(): void;
 }
 
@@ -47,12 +47,10 @@ export function joinCluster(redisUrl: string | undefined, log: Logger): Cluster 
       connectedHere[connected ? 'add' : 'delete'](userId);
       subscriber?.[connected ? 'subscribe' : 'unsubscribe'](presenceChannel(userId)).catch(ignore);
     },
-    async notConnected(userIds) {
-      const absentHere = userIds.filter(userId => !connectedHere.has(userId));
-      const counts = await redis
-        ?.pubsub('NUMSUB', ...absentHere.map(presenceChannel))
-        .catch(ignore);
-      return absentHere.filter((_, index) => !counts?.[index * 2 + 1]);
+    async isConnected(userId) {
+      if (connectedHere.has(userId)) return true;
+      const answer = await redis?.pubsub('NUMSUB', presenceChannel(userId)).catch(ignore);
+      return Boolean(answer?.[1]);
     },
     leave() {
       redis?.disconnect();

@@ -9,6 +9,8 @@ import { eventually } from './eventually';
 export interface Mailbox {
   url: string;
   mails: Mail[];
+  /** The addresses to refuse, each with its SMTP reply code. */
+  refusals: Map<string, number>;
   /** Takes the oldest mail to that address, waiting for it if need be. */
   take(to: string): Promise<Mail>;
   /** The 6-digit code in the mail that `take` returns. */
@@ -18,10 +20,15 @@ export interface Mailbox {
 
 export async function openMailbox(): Promise<Mailbox> {
   const mails: Mail[] = [];
+  const refusals = new Map<string, number>();
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
+    onRcptTo({ address }, _session, done) {
+      const responseCode = refusals.get(address);
+      done(responseCode ? Object.assign(new Error('Refused'), { responseCode }) : null);
+    },
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
         mails.push(...envelope.rcptTo.map(({ address }) => ({ to: address, subject, text })));
@@ -41,6 +48,7 @@ export async function openMailbox(): Promise<Mailbox> {
   return {
     url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
     mails,
+    refusals,
     take,
     takeCode: async to => (await take(to)).text.match(/\b\d{6}\b/)?.[0] ?? '',
     close: () => new Promise(resolve => smtp.close(resolve)),

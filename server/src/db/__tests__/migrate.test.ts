@@ -1,9 +1,12 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
+import { conversationRoutes } from '@campus/contract/conversations';
+import { messageRoutes } from '@campus/contract/messages';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { openContext } from '../../context';
+import { classroom, on } from '../../messages/__tests__/helpers';
 import { readSettings } from '../../settings';
 import { runCommand } from '../../testing/command';
 import { test } from '../../testing/test';
@@ -26,6 +29,25 @@ test('a start that breaks off before a migration is recorded can be repeated', a
 
   expect(await currentRevision(ctx.db)).toBe(0);
   await ctx.close();
+});
+
+test('a database from 0.1.0 opens whole, and its messages can be reminded of', async ({
+  campus,
+}) => {
+  const { teacher, ann, group, notice } = await classroom(campus);
+  const tracked = await teacher.send(group, 'Exam', { tracked: true });
+  await notice('Closed on Friday');
+  const { messages } = await ann.call(conversationRoutes.sync);
+  await campus.ctx.write(async ({ db }) => {
+    await sql`drop table reminder_mails`.execute(db);
+    await sql`delete from kysely_migration where name > '009-groups'`.execute(db);
+  });
+
+  await campus.restart();
+
+  expect((await ann.call(conversationRoutes.sync)).messages).toEqual(messages);
+  await teacher.call(messageRoutes.remind, on(tracked));
+  expect((await campus.mailbox.take(ann.email)).subject).toContain('Algorithms');
 });
 
 test('a database from a later version is refused as that', async ({ campus }) => {
