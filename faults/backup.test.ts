@@ -62,10 +62,13 @@ test('a backup copied over a crashed server is refused until the old WAL is gone
 
   await cp(folder, DATA_DIR, { recursive: true });
 
-  expect(await runCommand(['serve'], campus.env)).toMatchObject({
-    code: 1,
-    output: expect.stringContaining('campus.db-wal is left from the database that it replaced'),
-  });
+  const addSchool = 'school add --name B --admin-no 1 --admin-name Bo --admin-email bo@b.example';
+  for (const command of ['serve', 'demo', addSchool]) {
+    expect(await runCommand(command.split(' '), campus.env)).toMatchObject({
+      code: 1,
+      output: expect.stringContaining('campus.db-wal is left from the database that it replaced'),
+    });
+  }
   for (const name of ['campus.db-wal', 'campus.db-shm']) await rm(path.join(DATA_DIR, name));
   await serve(campus);
   const { conversations } = await ann.call(conversationRoutes.list);

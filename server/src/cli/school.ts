@@ -3,10 +3,11 @@ import { email, text } from '@campus/contract/fields';
 import { Command } from 'commander';
 import * as z from 'zod';
 import { addSchool } from '../accounts/schools';
-import { openContext } from '../context';
+import { openContext, type Context } from '../context';
 import { databaseKind } from '../demo/database-kind';
-import { OperatorError } from '../settings';
+import { OperatorError, type Settings } from '../settings';
 import { checkedBy } from './checked-option';
+import { refuseOldWal } from './old-wal';
 import { withContext } from './with-context';
 
 interface AddOptions {
@@ -23,6 +24,11 @@ const domain = z
   .toLowerCase()
   .regex(z.regexes.domain, 'Give the part after the @, such as school.edu.');
 
+async function openOrCreate(settings: Settings): Promise<Context> {
+  await refuseOldWal(settings);
+  return openContext(settings);
+}
+
 async function add(options: AddOptions): Promise<void> {
   const admin = {
     memberNo: options.adminNo,
@@ -30,7 +36,7 @@ async function add(options: AddOptions): Promise<void> {
     email: options.adminEmail,
   };
   const { name, emailDomain = admin.email.split('@')[1]! } = options;
-  await withContext(openContext, async ctx => {
+  await withContext(openOrCreate, async ctx => {
     if ((await databaseKind(ctx.db)) === 'demo') {
       throw new OperatorError('This database holds the demo. Set DATA_DIR to another folder.');
     }
