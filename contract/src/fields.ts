@@ -1,7 +1,8 @@
 // Input fields that many requests share, each with the message that a form shows beside it.
 import * as z from 'zod';
 
-export const id = z.guid('Not a valid id.').toLowerCase();
+// Not a sentence, so the server puts the field's name before it.
+export const id = z.guid('not a valid id').toLowerCase();
 export const idParams = z.object({ id });
 
 const LAST_INSTANT = Date.UTC(2200, 0);

@@ -92,7 +92,7 @@ test('a refused send fails alone, with its reason', async ({ campus }) => {
     [{ conversationId: channel, kind: 'app' }, /owners and editors/],
     [{ conversationId: channel }, /owners and editors/],
     [{ conversationId: elsewhere }, /does not exist or is not open/],
-    [{ conversationId: 'nonsense' }, /Not a valid id/],
+    [{ conversationId: 'nonsense' }, /conversationId: not a valid id/],
     [{ tracked: true }, /owner and admins can track/],
     [{ pin: {} }, /owner and admins can pin/],
     [{ body: '  ' }, /needs text or an image/],
