@@ -22,6 +22,9 @@ export function postgresDialect(
     types,
     max: connections,
     connectionTimeoutMillis: 10_000,
+    // A database host that loses power sends no goodbye, and a query would wait for it forever.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     onConnect(client) {
       // Without this listener and the next, a database restart would end the process.
       client.on('error', () => undefined);
