@@ -2,10 +2,11 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { MAX_ROSTER_ROWS, type Encoding, type Listing, type Tally } from '@campus/contract/roster';
 import { isEqual, maxBy } from 'es-toolkit';
+import { chunksOf } from '../db/values';
 import { Refusal } from '../http/refusal';
 import { findHeadings, type Headings } from './headings';
 import { readRow } from './row';
-import { readTable, rowsOf, TOO_MANY_ROWS, type Sheet } from './table';
+import { readTable, rowsOf, TOO_MANY_ROWS, type Row, type Sheet } from './table';
 import { count, emptyTally } from './tally';
 
 export interface RosterFile {
@@ -18,6 +19,8 @@ export interface RosterFile {
 type HeadedSheet = Sheet & { headings: Headings };
 
 const MAX_SHEETS = 100;
+/** On PostgreSQL, each statement of a send waits for one of these turns. */
+const ROWS_PER_TURN = 100;
 
 /** Returns the one sheet that holds a roster, or why there is none. */
 async function chooseSheet(sheets: Sheet[]): Promise<HeadedSheet | string> {
@@ -41,6 +44,10 @@ async function chooseSheet(sheets: Sheet[]): Promise<HeadedSheet | string> {
   return nearest;
 }
 
+function* inTurns(batches: string[]): Generator<Row[]> {
+  for (const batch of batches) yield* chunksOf(rowsOf(batch), ROWS_PER_TURN);
+}
+
 async function readPeople({ batches, headings }: HeadedSheet, file: RosterFile): Promise<void> {
   const rowByNumber = new Map<string, number>();
   const rowByEmail = new Map<string, number>();
@@ -54,8 +61,8 @@ async function readPeople({ batches, headings }: HeadedSheet, file: RosterFile):
     return undefined;
   }
 
-  for (const batch of batches) {
-    for (const row of rowsOf(batch)) {
+  for (const rows of inTurns(batches)) {
+    for (const row of rows) {
       if (row.number <= headings.row.number) continue;
       const read = readRow(row, headings);
       const cause = typeof read === 'string' ? read : repeatIn(read, row.number);
