@@ -9,6 +9,7 @@ import * as resources from './migrations/007-resources';
 import * as services from './migrations/008-services';
 import * as groups from './migrations/009-groups';
 import * as reminderMails from './migrations/010-reminder-mails';
+import * as markIndexes from './migrations/011-mark-indexes';
 import type { Db } from './schema';
 
 const migrations: Record<string, Migration> = {
@@ -22,6 +23,7 @@ const migrations: Record<string, Migration> = {
   '008-services': services,
   '009-groups': groups,
   '010-reminder-mails': reminderMails,
+  '011-mark-indexes': markIndexes,
 };
 
 /** Brings the database up to date, in one transaction. Kysely's lock lets nodes start at once. */

@@ -37,8 +37,8 @@ const withMine = ({ userId, since, conversationId }: InboxScope): RawBuilder<unk
       ${conversationId ? sql`and c.id = ${conversationId}` : sql``}
   )`;
 
-const MESSAGE_COLUMNS = sql`x.*, title as "conversationTitle", u."displayName",
-  u.role as "senderRole", u."avatarUrl"`;
+const SENDER_COLUMNS = sql`u."displayName", u.role as "senderRole", u."avatarUrl"`;
+const MESSAGE_COLUMNS = sql`x.*, title as "conversationTitle", ${SENDER_COLUMNS}`;
 
 /** Cheaper than having the database sort rows this wide. */
 const inOrder = <Row extends MessageRow>(rows: Row[]): Row[] => rows.sort((a, b) => a.seq - b.seq);
@@ -78,15 +78,13 @@ export async function readHighlights(
   now: number
 ): Promise<HighlightRow[]> {
   const { userId } = scope;
+  // Both columns come from `x`, or PostgreSQL looks up by one and sifts the conversation's marks.
+  const isMyMark = sql`k."userId" = ${userId} and k."conversationId" = x."conversationId" and k.seq = x.seq`;
   const { rows } = await sql<HighlightRow>`${withMine(scope)},
     wanted as materialized (
       select mine.id, mine.title, x.seq from mine cross join messages x
       where x."conversationId" = mine.id and x.tracked = 1 and x.seq > mine."awaitAfterSeq"
-        and not exists (
-          select 1 from marks k
-          where k."userId" = ${userId} and k."conversationId" = mine.id and k.seq = x.seq
-            and k."seenAt" is not null
-        )
+        and not exists (select 1 from marks k where ${isMyMark} and k."seenAt" is not null)
         and x."senderId" <> ${userId}
       union
       select mine.id, mine.title, x.seq from mine cross join messages x
@@ -98,7 +96,7 @@ export async function readHighlights(
     select ${MESSAGE_COLUMNS}, k."seenAt", k.kept, k.dismissed, k."remindedAt" as "markRemindedAt"
     from wanted cross join messages x
     left join users u on u.id = x."senderId"
-    left join marks k on k."userId" = ${userId} and k."conversationId" = wanted.id and k.seq = x.seq
+    left join marks k on ${isMyMark}
     where x."conversationId" = wanted.id and x.seq = wanted.seq and x."deletedAt" is null`.execute(
     db
   );
@@ -106,13 +104,22 @@ export async function readHighlights(
 }
 
 /** Each conversation's last message, and those of its last `count` that the member lacks. */
-export async function readLatest(db: Db, scope: InboxScope, count: number): Promise<MessageRow[]> {
-  const { rows } = await sql<MessageRow>`${withMine(scope)}
-    select ${MESSAGE_COLUMNS} from mine cross join messages x
-    left join users u on u.id = x."senderId"
-    where x."conversationId" = mine.id and x.seq > mine."lastSeq" - ${count}
-      and x.seq <= mine."lastSeq"
-      and (x.seq = mine."lastSeq" or x.revision > ${scope.since} or mine."joinedRevision" > ${scope.since})`.execute(
+export async function readLatest(
+  db: Db,
+  scope: InboxScope,
+  count: number,
+  conversations: number
+): Promise<MessageRow[]> {
+  // The limit cuts nothing. Without it PostgreSQL expects many rows, and reads every user for them.
+  const { rows } = await sql<MessageRow>`${withMine(scope)},
+    latest as (
+      select x.*, mine.title as "conversationTitle" from mine cross join messages x
+      where x."conversationId" = mine.id and x.seq > mine."lastSeq" - ${count}
+        and x.seq <= mine."lastSeq"
+        and (x.seq = mine."lastSeq" or x.revision > ${scope.since} or mine."joinedRevision" > ${scope.since})
+      limit ${count * conversations}
+    )
+    select x.*, ${SENDER_COLUMNS} from latest x left join users u on u.id = x."senderId"`.execute(
     db
   );
   return inOrder(rows);

@@ -55,7 +55,7 @@ export async function readInbox(
   if (!rows.length) return { revision, conversations: [], latest: [], pageSize: 0 };
 
   const pageSize = pageSizeFor(rows.length);
-  const latest = (await readLatest(db, scope, pageSize)).map(toMessage);
+  const latest = (await readLatest(db, scope, pageSize, rows.length)).map(toMessage);
   const lastMessages = new Map(latest.map(message => [message.conversationId, message]));
   const uncountedRows = groupBy(await readUncounted(db, scope), row => row.conversationId);
   const highlightRows = groupBy(await readHighlights(db, scope, now), row => row.conversationId);

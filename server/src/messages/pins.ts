@@ -1,7 +1,7 @@
 // Pins on messages: for everyone, for oneself, and taken off one's own shelf.
 import { DEFAULT_PIN_MS, type Committed } from '@campus/contract/messages';
 import type { Member } from '../accounts/sessions';
-import { flag } from '../db/values';
+import { flag, ON } from '../db/values';
 import type { Tx } from '../db/writer';
 import { invalid } from '../http/refusal';
 import { requireManager, requireMessage } from './access';
@@ -44,7 +44,7 @@ export async function pinForEveryone(
       .set({ dismissed: 0 })
       .where('conversationId', '=', message.conversationId)
       .where('seq', '=', message.seq)
-      .where('dismissed', '=', 1)
+      .where('dismissed', '=', ON)
       .execute();
   }
   return announceChange(tx, message);

@@ -4,6 +4,7 @@ import type { Nullable } from 'kysely';
 import type { Member } from '../accounts/sessions';
 import { inBatches } from '../db/batches';
 import type { Db } from '../db/schema';
+import { ON } from '../db/values';
 import type { Tx } from '../db/writer';
 import { countHeldPlaces } from '../groups/held-places';
 import { invalid, notFound } from '../http/refusal';
@@ -34,7 +35,7 @@ async function countReceipts(tx: Tx, message: MessageRow): Promise<void> {
     .select(eb => eb.fn.count<number>('seenAt').as('read'))
     .where('conversationId', '=', conversationId)
     .where('seq', '=', seq)
-    .where('recipient', '=', 1)
+    .where('recipient', '=', ON)
     .executeTakeFirstOrThrow();
   await editMessage(tx, message, { readCount: read });
   tx.announce({
@@ -123,7 +124,7 @@ export async function readDetailOf(
     .select(['id', 'displayName', 'avatarUrl', 'role', 'seenAt as readAt', 'remindedAt'])
     .where('conversationId', '=', message.conversationId)
     .where('seq', '=', message.seq)
-    .where('recipient', '=', 1)
+    .where('recipient', '=', ON)
     .orderBy('displayName')
     .execute();
 

@@ -3,6 +3,7 @@ import { REMINDER_INTERVAL_MS, type Message } from '@campus/contract/messages';
 import { MINUTE } from '@campus/contract/time';
 import type { Member } from '../accounts/sessions';
 import type { Context } from '../context';
+import { ON } from '../db/values';
 import type { Tx } from '../db/writer';
 import { invalid, Refusal } from '../http/refusal';
 import { editMessage } from './edits';
@@ -36,7 +37,7 @@ async function markUnreadAsReminded(
     .set({ remindedAt: tx.now })
     .where('conversationId', '=', conversationId)
     .where('seq', '=', seq)
-    .where('recipient', '=', 1)
+    .where('recipient', '=', ON)
     .where('seenAt', 'is', null)
     .where('userId', 'in', eb =>
       eb

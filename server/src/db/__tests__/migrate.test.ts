@@ -11,7 +11,15 @@ import { readSettings } from '../../settings';
 import { runCommand } from '../../testing/command';
 import { test } from '../../testing/test';
 import { sqliteFile } from '../sqlite';
+import { runStatements } from '../statements';
 import { currentRevision } from '../writer';
+
+const BACK_TO_FIRST_RELEASE = `
+  drop table reminder_mails;
+  drop index marks_of_recipients;
+  drop index marks_dismissed;
+  create index marks_by_message on marks ("conversationId", seq, recipient, "seenAt");
+  delete from kysely_migration where name > '009-groups'`;
 
 test('a start that breaks off before a migration is recorded can be repeated', async ({
   campus,
@@ -38,10 +46,7 @@ test('a database from 0.1.0 opens whole, and its messages can be reminded of', a
   const tracked = await teacher.send(group, 'Exam', { tracked: true });
   await notice('Closed on Friday');
   const { messages } = await ann.call(conversationRoutes.sync);
-  await campus.ctx.write(async ({ db }) => {
-    await sql`drop table reminder_mails`.execute(db);
-    await sql`delete from kysely_migration where name > '009-groups'`.execute(db);
-  });
+  await campus.ctx.write(({ db }) => runStatements(db, BACK_TO_FIRST_RELEASE));
 
   await campus.restart();
 
