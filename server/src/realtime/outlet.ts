@@ -37,9 +37,14 @@ const frame = (event: LiveEvent): Buffer[] =>
 const beganByPolling = ({ conn }: Socket): boolean =>
   conn.upgraded || conn.transport.name !== 'websocket';
 
+const emittedSinceDrain = new WeakMap<Socket, number>();
+
 function emitEach(socket: Socket, events: LiveEvent[]): void {
-  if (socket.conn['writeBuffer'].length > MAX_UNSENT_PACKETS) socket.conn.close(true);
-  else for (const event of events) socket.emit(...event);
+  const waiting = emittedSinceDrain.get(socket) ?? 0;
+  if (waiting > MAX_UNSENT_PACKETS) return void socket.conn.close(true);
+  if (!waiting) socket.conn.once('drain', () => emittedSinceDrain.delete(socket));
+  emittedSinceDrain.set(socket, waiting + events.length);
+  for (const event of events) socket.emit(...event);
 }
 
 export function createOutlet(): Outlet {
