@@ -17,7 +17,7 @@ export async function runServer(ctx: Context): Promise<string> {
   });
   async function stop(): Promise<void> {
     setTimeout(() => {
-      ctx.log.error('Some requests did not finish in time');
+      ctx.log.error('Some requests or mails did not finish in time');
       process.exit(1);
     }, DRAIN_LIMIT_MS);
     await server.stop();

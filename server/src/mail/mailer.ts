@@ -13,22 +13,26 @@ export interface Mailer {
   close(): void;
 }
 
-const TIMEOUT_MS = 10_000;
+const CONNECT_TIMEOUT_MS = 10_000;
+/** A mail server may scan a mail before it answers, and delivers it even if we have given up. */
+const REPLY_TIMEOUT_MS = 60_000;
 
-/** The mail server will never take mail for this address, so there is no use in trying again. */
-export function isAddressRefusal(error: unknown): boolean {
-  const { command, responseCode = 0 } = error as NodemailerError;
-  return command === 'RCPT TO' && responseCode >= 500;
-}
+/** The mail server is up, and may well take mail for others. */
+export const concernsOneAddress = (error: unknown): boolean =>
+  (error as NodemailerError).command === 'RCPT TO';
+
+/** Other permanent refusals, such as a denied relay, end when the operator corrects a setting. */
+export const isUnknownAddress = (error: unknown): boolean =>
+  /^5\d\d[ -]5\.1\.1\b/.test((error as NodemailerError).response ?? '');
 
 export function createSmtpMailer({ SMTP_URL, MAIL_FROM, PUBLIC_URL }: Settings): Mailer {
   const from = MAIL_FROM ?? `Campus <campus@${new URL(PUBLIC_URL ?? 'http://localhost').hostname}>`;
   const transport = SMTP_URL
     ? createTransport({
         url: SMTP_URL,
-        connectionTimeout: TIMEOUT_MS,
-        greetingTimeout: TIMEOUT_MS,
-        socketTimeout: TIMEOUT_MS,
+        connectionTimeout: CONNECT_TIMEOUT_MS,
+        greetingTimeout: CONNECT_TIMEOUT_MS,
+        socketTimeout: REPLY_TIMEOUT_MS,
       })
     : undefined;
   return {

@@ -1,12 +1,13 @@
 // A closed app gets no alert, so a reminder is also mailed, without the message's text. Each mail
 // waits in the database until the mail server has taken it.
 import { DAY, MINUTE } from '@campus/contract/time';
+import { Mutex } from 'es-toolkit';
 import type { Context } from '../context';
 import type { Tables } from '../db/schema';
 import { chunksOf } from '../db/values';
 import type { Tx } from '../db/writer';
 import type { Job } from '../jobs/scheduler';
-import { isAddressRefusal, type Mail } from '../mail/mailer';
+import { concernsOneAddress, isUnknownAddress, type Mail } from '../mail/mailer';
 import { selectMessages } from './message-rows';
 
 type Queued = Pick<Tables['reminder_mails'], 'messageId' | 'userId'>;
@@ -14,6 +15,9 @@ type Queued = Pick<Tables['reminder_mails'], 'messageId' | 'userId'>;
 const MAILS_AT_ONCE = 5;
 const RETRY_AFTER_MS = 5 * MINUTE;
 const GIVE_UP_AFTER_MS = DAY;
+
+// Each reminder and each run of the job would otherwise add its own connections to the mail server.
+const oneSender = new Mutex();
 
 /** Putting them off keeps other nodes away, and brings them back if this one dies. */
 async function claimDue({ db, now }: Tx): Promise<Queued[]> {
@@ -70,14 +74,14 @@ async function composeIfNeeded(
   };
 }
 
-/** Says whether it has left the queue. */
+/** Says whether the next mail is worth a try. */
 async function settle(ctx: Context, queued: Queued): Promise<boolean> {
   const mail = await composeIfNeeded(ctx, queued);
   try {
     if (mail) await ctx.mailer.send(mail);
   } catch (err) {
     ctx.log.warn({ err }, 'A reminder mail was not sent');
-    if (!isAddressRefusal(err)) return false;
+    if (!isUnknownAddress(err)) return concernsOneAddress(err);
   }
   await ctx.write(({ db }) =>
     db
@@ -89,11 +93,16 @@ async function settle(ctx: Context, queued: Queued): Promise<boolean> {
 }
 
 async function sendDue(ctx: Context): Promise<void> {
-  while (!ctx.stopping.signal.aborted) {
-    const due = await ctx.write(claimDue);
-    const settled = await Promise.all(due.map(queued => settle(ctx, queued)));
-    // Either none is due, or the mail server is down and the rest would fail too.
-    if (!settled.includes(true)) return;
+  await oneSender.acquire();
+  try {
+    while (!ctx.stopping.signal.aborted) {
+      const due = await ctx.write(claimDue);
+      const worthGoingOn = await Promise.all(due.map(queued => settle(ctx, queued)));
+      // Either none is due, or the mail server is down and the rest would fail too.
+      if (!worthGoingOn.includes(true)) return;
+    }
+  } finally {
+    oneSender.release();
   }
 }
 

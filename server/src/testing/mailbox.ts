@@ -9,8 +9,10 @@ import { eventually } from './eventually';
 export interface Mailbox {
   url: string;
   mails: Mail[];
-  /** The addresses to refuse, each with its SMTP reply code. */
-  refusals: Map<string, number>;
+  /** The addresses to refuse, each with its SMTP reply, such as `550 5.1.1 Unknown`. */
+  refusals: Map<string, string>;
+  /** How long a mail that has been kept waits for its answer, as behind a virus scan. */
+  scanMs: number;
   /** Takes the oldest mail to that address, waiting for it if need be. */
   take(to: string): Promise<Mail>;
   /** The 6-digit code in the mail that `take` returns. */
@@ -20,19 +22,20 @@ export interface Mailbox {
 
 export async function openMailbox(): Promise<Mailbox> {
   const mails: Mail[] = [];
-  const refusals = new Map<string, number>();
+  const refusals = new Map<string, string>();
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
     onRcptTo({ address }, _session, done) {
-      const responseCode = refusals.get(address);
-      done(responseCode ? Object.assign(new Error('Refused'), { responseCode }) : null);
+      const reply = refusals.get(address);
+      if (!reply) return done();
+      done(Object.assign(new Error(reply.slice(4)), { responseCode: parseInt(reply) }));
     },
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
         mails.push(...envelope.rcptTo.map(({ address }) => ({ to: address, subject, text })));
-        done();
+        setTimeout(done, mailbox.scanMs);
       }, done);
     },
   });
@@ -45,12 +48,14 @@ export async function openMailbox(): Promise<Mailbox> {
     return mail;
   }
 
-  return {
+  const mailbox: Mailbox = {
     url: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
     mails,
     refusals,
+    scanMs: 0,
     take,
     takeCode: async to => (await take(to)).text.match(/\b\d{6}\b/)?.[0] ?? '',
     close: () => new Promise(resolve => smtp.close(resolve)),
   };
+  return mailbox;
 }

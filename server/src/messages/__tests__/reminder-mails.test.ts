@@ -1,6 +1,6 @@
 import { accountRoutes } from '@campus/contract/accounts';
 import { messageRoutes } from '@campus/contract/messages';
-import { DAY, MINUTE } from '@campus/contract/time';
+import { DAY, MINUTE, SECOND } from '@campus/contract/time';
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 import { test } from '../../testing/test';
@@ -9,13 +9,20 @@ import { classroom, on } from './helpers';
 
 const addresses = members => members.map(member => member.email).sort();
 
-/** The mail server refuses everyone's first mail with `code`, and takes any later one. */
-async function remindInVain(campus, count, code = 451) {
+const DEFERRED = '451 4.7.1 Try again later';
+
+async function courseWithAbsent(campus, count) {
   const teacher = await campus.addMember('Teacher', { role: 'staff' });
   const students = await Promise.all(range(count).map(n => campus.addMember(`Student ${n}`)));
   const group = await campus.addGroup('Course', teacher, students);
   const tracked = await teacher.send(group, 'Exam', { tracked: true });
-  for (const { email } of students) campus.mailbox.refusals.set(email, code);
+  return { teacher, students, group, tracked };
+}
+
+/** The mail server refuses everyone's first mail with `reply`, and takes any later one. */
+async function remindInVain(campus, count, reply = DEFERRED) {
+  const { teacher, students, group, tracked } = await courseWithAbsent(campus, count);
+  for (const { email } of students) campus.mailbox.refusals.set(email, reply);
   await teacher.call(messageRoutes.remind, on(tracked));
   await campus.restart(async () => campus.mailbox.refusals.clear());
   return { teacher, students, group, tracked };
@@ -87,7 +94,35 @@ test('a mail is given up after a day', async ({ campus }) => {
 });
 
 test('an address that the mail server does not know is tried once', async ({ campus }) => {
-  await remindInVain(campus, 1, 550);
+  await remindInVain(campus, 1, '550 5.1.1 User unknown');
 
   expect(await mailedAfter(campus, 5 * MINUTE)).toEqual([]);
+});
+
+test('mails wait while the mail server denies relaying', async ({ campus }) => {
+  const { students } = await remindInVain(campus, 3, '554 5.7.1 Relay access denied');
+
+  expect(await mailedAfter(campus, 5 * MINUTE)).toEqual(addresses(students));
+});
+
+test('deferred addresses do not hold up the mails behind them', async ({ campus }) => {
+  const deferred = await courseWithAbsent(campus, 25);
+  const other = await courseWithAbsent(campus, 1);
+  for (const { email } of deferred.students) campus.mailbox.refusals.set(email, DEFERRED);
+
+  await deferred.teacher.call(messageRoutes.remind, on(deferred.tracked));
+  campus.advanceClock(SECOND);
+  await other.teacher.call(messageRoutes.remind, on(other.tracked));
+
+  expect(await mailedAfter(campus, 0)).toEqual(addresses(other.students));
+});
+
+test('a mail that the mail server scans for long goes out once', async ({ campus }) => {
+  const { teacher, students, tracked } = await courseWithAbsent(campus, 1);
+  campus.mailbox.scanMs = 11 * SECOND;
+
+  await teacher.call(messageRoutes.remind, on(tracked));
+  await campus.runDueJobs();
+
+  expect(await mailedAfter(campus, 5 * MINUTE)).toEqual(addresses(students));
 });
