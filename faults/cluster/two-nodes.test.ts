@@ -18,6 +18,7 @@ import { createDatabase, startPostgres } from '../../server/src/testing/postgres
 import { addGroupOf, startChatter } from '../support/chatter';
 import { serve } from '../support/program';
 import { startRedis } from '../support/redis';
+import { startRelay } from '../support/relay';
 
 const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from this pattern.
@@ -219,4 +220,22 @@ test('sends wait while PostgreSQL restarts, and nobody is signed out', async ({ 
   await chatter.progress();
   await chatter.expectNothingLost();
   expect(nodes.map(node => node.output()).join()).not.toContain('private words');
+});
+
+test('nodes connect anew when PostgreSQL goes silent, as in a failover', async ({ cluster }) => {
+  const group = await addGroupOf(cluster.campus, 4);
+  const relay = await startRelay(cluster.postgres.url);
+  const nodes = await cluster.startNodes({ DATABASE_URL: relay.url });
+  const chatter = await startChatter(
+    nodes.map(node => node.url),
+    group
+  );
+  await chatter.progress();
+
+  relay.goSilent();
+  for (const node of nodes)
+    await expect.poll(node.output, { timeout: 60_000 }).toContain('is not taking writes');
+
+  await chatter.progress();
+  await chatter.expectNothingLost();
 });

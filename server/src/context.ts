@@ -45,7 +45,7 @@ async function openData(settings: Settings, log: Logger): Promise<Database> {
     await access(uploadsFolder(settings.DATA_DIR), constants.W_OK);
     place = `the database ${settings.DATABASE_URL ? 'at DATABASE_URL' : `in ${place}`}`;
     database = connectDatabase(settings, log);
-    await migrate(database.db);
+    await migrate(database.migrationDb);
     return database;
   } catch (error) {
     await database?.close();

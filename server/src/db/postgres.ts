@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -10,9 +11,21 @@ const SESSION_SETTINGS = [
   'set jit = off',
 ].join(';');
 
+export interface PoolLimits {
+  connections: number;
+  /** How long a statement may go unanswered; 0 for no limit. */
+  silenceMs: number;
+}
+
+/** A host that loses power sends no goodbye, and TCP alone would wait a quarter of an hour. */
+function socketThatGivesUp(silenceMs: number): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(silenceMs, () => socket.destroy(new Error('PostgreSQL is silent')));
+}
+
 export function postgresDialect(
   connectionString: string,
-  connections: number,
+  { connections, silenceMs }: PoolLimits,
   log: Logger
 ): PostgresDialect {
   const types = new pg.TypeOverrides();
@@ -22,9 +35,7 @@ export function postgresDialect(
     types,
     max: connections,
     connectionTimeoutMillis: 10_000,
-    // A database host that loses power sends no goodbye, and a query would wait for it forever.
-    keepAlive: true,
-    keepAliveInitialDelayMillis: 10_000,
+    stream: () => socketThatGivesUp(silenceMs),
     onConnect(client) {
       // Without this listener and the next, a database restart would end the process.
       client.on('error', () => undefined);
