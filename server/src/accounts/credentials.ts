@@ -104,7 +104,7 @@ export async function replacePassword(
   passwordHash: string
 ): Promise<SignedIn> {
   await tx.db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
-  await endSessions(tx, userId);
+  await endSessions(tx, [userId]);
   await retireCodes(tx, userId);
   return admit(tx, userId);
 }

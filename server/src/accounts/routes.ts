@@ -22,7 +22,7 @@ export function serveAccounts(serve: Serve, ctx: Context): void {
     return signIn(ctx, body, request.ip);
   });
   serve(accountRoutes.signOut, async ({ session }) => {
-    await ctx.write(tx => endSessions(tx, session.userId, session.id));
+    await ctx.write(tx => endSessions(tx, [session.userId], session.id));
     return {};
   });
   serve(accountRoutes.changePassword, ({ session, body }) =>

@@ -36,11 +36,11 @@ export async function startSession({ db, now }: Tx, userId: string): Promise<str
   return token;
 }
 
-/** Ends one session, or all of the account's, and closes their sockets. */
-export async function endSessions(tx: Tx, userId: string, sessionId?: string): Promise<void> {
-  const all = tx.db.deleteFrom('sessions').where('userId', '=', userId);
+/** Ends one session, or all of these accounts', and closes their sockets. */
+export async function endSessions(tx: Tx, userIds: string[], sessionId?: string): Promise<void> {
+  const all = tx.db.deleteFrom('sessions').where('userId', 'in', userIds);
   await (sessionId ? all.where('id', '=', sessionId) : all).execute();
-  tx.announce({ type: 'signedOut', userId, sessionId });
+  for (const userId of userIds) tx.announce({ type: 'signedOut', userId, sessionId });
 }
 
 export async function requireSession(ctx: Context, token: unknown): Promise<Session> {

@@ -33,7 +33,7 @@ async function suspendAccounts(tx: Tx, schoolId: string, userIds: string[]): Pro
     .set({ status: 'suspended' })
     .where('id', 'in', userIds)
     .execute();
-  for (const userId of userIds) await endSessions(tx, userId);
+  await endSessions(tx, userIds);
   await recountGroupsOf(tx, userIds);
   await syncForcedFollows(tx, schoolId, userIds);
 }

@@ -46,7 +46,7 @@ test('what still waits for a socket is dropped when it is signed out', async ({ 
   await campus.ctx.write(async tx => {
     const link = { kind: 'service', id: randomUUID() } as const;
     await sendServicesNotices(tx, campus.schoolId, [{ userId: ann.id, body: 'Late', link }]);
-    await endSessions(tx, ann.id);
+    await endSessions(tx, [ann.id]);
   });
 
   await expect.poll(() => live.socket.connected).toBe(false);
